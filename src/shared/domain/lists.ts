@@ -8,3 +8,7 @@ export function upsert<Item>(list: readonly Item[], item: Item, key: keyof Item)
 export function withoutId<Item extends { id: string }>(list: readonly Item[], id: string): Item[] {
   return list.filter((each) => each.id !== id);
 }
+
+export function integersIn({ min, max }: { min: number; max: number }): number[] {
+  return Array.from({ length: max - min + 1 }, (_, offset) => min + offset);
+}

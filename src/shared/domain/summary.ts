@@ -1,5 +1,5 @@
 import { type Day, partsOf } from './dates';
-import { baseMonthOf, dueDatesThrough } from './engine/periods';
+import { baseMonthOf, chargesFirstPeriodByDays, dueDatesThrough } from './engine/periods';
 import type { ReviewLine, Row } from './engine/schedule';
 import { scheduleOf } from './engine/scheduleOf';
 import type { LoanFacts } from './loan';
@@ -45,9 +45,23 @@ export function termsAt(loan: LoanFacts, n: number): RateTerms {
   return loan.changes.find((change) => change.id === latest?.id)?.terms ?? loan.terms;
 }
 
-/** Pending reviews dated today or earlier. */
+/** The first ordinary installment from `n` on: not paused, and not an odd first period. */
+export function regularRowFrom(loan: LoanFacts, n: number): Row | undefined {
+  const { rows } = scheduleOf(loan);
+  let index = n === 1 && chargesFirstPeriodByDays(loan) ? 1 : n - 1;
+  while (rows[index]?.pause) index++;
+  return rows[index] ?? rows[n - 1];
+}
+
+/** Reviews dated today or earlier that still wait for their own month's value. */
 export function overdueReviews(loan: LoanFacts, today: Day): ReviewLine[] {
-  return scheduleOf(loan).reviews.filter((line) => line.status === 'pending' && line.date <= today);
+  return scheduleOf(loan).reviews.filter(
+    ({ status, date }) => date <= today && (status === 'pending' || status === 'provisional'),
+  );
+}
+
+export function nextReview(loan: LoanFacts, today: Day): ReviewLine | undefined {
+  return scheduleOf(loan).reviews.find(({ date }) => date > today);
 }
 
 /**

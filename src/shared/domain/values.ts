@@ -20,5 +20,7 @@ export const nameValue = z
 
 /** A list in which no two items share a key. */
 export function uniqueList<Item>(item: z.ZodType<Item>, key: keyof Item) {
-  return z.array(item).refine((list) => new Set(list.map((each) => each[key])).size === list.length);
+  return z
+    .array(item)
+    .refine((list) => new Set(list.map((each) => each[key])).size === list.length);
 }

@@ -2,7 +2,7 @@ import { scaleRounded } from '../money';
 import { TWELFTH } from './annuity';
 import { interestByDays } from './interest';
 import { type Ledger, recalculatePayment } from './ledger';
-import { hasOddFirstPeriod } from './periods';
+import { chargesFirstPeriodByDays } from './periods';
 
 /** Writes the rows up to installment `through`, or until the balance is zero. */
 export function payThrough(ledger: Ledger, through: number): void {
@@ -25,7 +25,7 @@ export function payThrough(ledger: Ledger, through: number): void {
       const { loan } = ledger;
       lastRowRate = rate;
       // An odd first period changes the interest alone: the principal is a normal month's.
-      if ((monthLengths !== null || loan.firstPeriodByDays) && hasOddFirstPeriod(loan)) {
+      if (chargesFirstPeriodByDays(loan)) {
         principal = payment - scaleRounded(balance, rate, TWELFTH.denominator);
         interest = interestByDays(balance, rate, loan.dayCount, loan.startDate, dueDate);
       }

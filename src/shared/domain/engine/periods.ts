@@ -31,3 +31,7 @@ export function hasOddFirstPeriod(loan: LoanDates): boolean {
   const { month, dayOfMonth } = partsOf(loan.startDate);
   return dayOfMonth !== loan.paymentDay || month !== baseMonthOf(loan);
 }
+
+export function chargesFirstPeriodByDays(loan: LoanFacts): boolean {
+  return (loan.firstPeriodByDays || loan.dayCount !== '30/360') && hasOddFirstPeriod(loan);
+}

@@ -40,6 +40,7 @@ function planReviews(ledger: Ledger, terms: IndexedTerms): void {
 export function holdReview(ledger: Ledger, cursor: ReviewCursor): void {
   const { terms, month, projectedRate } = cursor;
   const date = cursor.dates[month]!;
+  const indexMonth = cursor.months[month - terms.indexLagMonths]!;
   const review = ledger.reviewsByDate.get(date);
   const previousPayment = ledger.payment;
   let status: ReviewStatus = 'skipped';
@@ -52,7 +53,8 @@ export function holdReview(ledger: Ledger, cursor: ReviewCursor): void {
       recalculatePayment(ledger);
     }
   } else if (review.kind !== 'skipped') {
-    status = 'applied';
+    status =
+      review.kind === 'fetched' && review.indexPeriod !== indexMonth ? 'provisional' : 'applied';
     if (review.spread !== undefined) cursor.spread = review.spread;
     ledger.estimated = false;
     ledger.rate =
@@ -64,7 +66,7 @@ export function holdReview(ledger: Ledger, cursor: ReviewCursor): void {
     date,
     n: ledger.nextReview,
     status,
-    indexMonth: cursor.months[month - terms.indexLagMonths]!,
+    indexMonth,
     spread: cursor.spread,
     rate: ledger.rate,
     payment: ledger.payment,

@@ -39,7 +39,8 @@ export interface AdjustmentLine extends EventLine {
   balance: Cents;
 }
 
-export type ReviewStatus = 'pending' | 'applied' | 'skipped';
+/** `provisional` is applied, but with another month's average because its own was not out. */
+export type ReviewStatus = 'pending' | 'applied' | 'provisional' | 'skipped';
 
 export interface ReviewLine {
   date: Day;

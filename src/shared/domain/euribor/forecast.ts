@@ -1,3 +1,4 @@
+import { type Day, type Month, monthsBetween } from '../dates';
 import type { ReviewLine } from '../engine/schedule';
 import { scheduleOf } from '../engine/scheduleOf';
 import type { Review } from '../events';
@@ -13,51 +14,93 @@ export function tenorAt(loan: LoanFacts, n: number): Tenor | undefined {
   return terms.rateType === 'fixed' ? undefined : terms.indexTenor;
 }
 
-export function withReview<Facts extends LoanFacts>(loan: Facts, review: Review): Facts {
-  return { ...loan, reviews: upsert(loan.reviews, review, 'date') };
+/** The fetched averages of the tenor that a review follows. */
+export function averagesFor(
+  loan: LoanFacts,
+  line: ReviewLine,
+  euribor: EuriborTable,
+): Record<Month, Rate> {
+  const tenor = tenorAt(loan, line.n);
+  return (tenor && euribor[tenor]) ?? {};
 }
 
-/** The review's own month if it is known, else the latest earlier value, fetched or entered. */
-export function latestIndexFor(
+export function latestOf(averages: Record<Month, Rate>): IndexValue | undefined {
+  let month = '';
+  for (const each in averages) if (each > month) month = each;
+  return month ? { month, index: averages[month]! } : undefined;
+}
+
+/** The newest value of a review's tenor, fetched or entered. */
+export function latestKnownIndex(
   loan: LoanFacts,
   line: ReviewLine,
   euribor: EuriborTable,
 ): IndexValue | undefined {
   const tenor = tenorAt(loan, line.n);
-  let latest: IndexValue | undefined;
-  const consider = (month: string, index: Rate) => {
-    if (month <= line.indexMonth && (!latest || month >= latest.month)) latest = { month, index };
-  };
-
-  const fetched = (tenor && euribor[tenor]) ?? {};
-  for (const month in fetched) consider(month, fetched[month]!);
   const entered = new Map(loan.reviews.map((review) => [review.date, review]));
-  for (const earlier of scheduleOf(loan).reviews) {
-    const review = entered.get(earlier.date);
-    if (review && 'index' in review && tenorAt(loan, earlier.n) === tenor) {
-      consider(review.kind === 'fetched' ? review.indexPeriod : earlier.indexMonth, review.index);
+  let latest = latestOf(averagesFor(loan, line, euribor));
+  for (const other of scheduleOf(loan).reviews) {
+    const review = entered.get(other.date);
+    if (!review || !('index' in review) || other.n > line.n) continue;
+    const month = review.kind === 'fetched' ? review.indexPeriod : other.indexMonth;
+    if ((!latest || month > latest.month) && tenorAt(loan, other.n) === tenor) {
+      latest = { month, index: review.index };
     }
   }
   return latest;
 }
 
-export interface ReviewForecast extends IndexValue {
+export interface ReviewOutcome {
   rate: Rate;
   payment: Cents;
   change: Cents;
 }
 
-/** What a pending review would bring at the latest known index; nothing if none is known. */
+export function outcomeOfLine({ rate, payment, previousPayment }: ReviewLine): ReviewOutcome {
+  return { rate, payment, change: payment - previousPayment };
+}
+
+export function previewReview(loan: LoanFacts, review: Review): ReviewOutcome | undefined {
+  const reviewed = { ...loan, reviews: upsert(loan.reviews, review, 'date') };
+  const line = scheduleOf(reviewed).reviews.find(({ date }) => date === review.date);
+  return line && outcomeOfLine(line);
+}
+
+export interface ReviewForecast extends ReviewOutcome, IndexValue {
+  /** False while the figure rests on another month than the one the contract calls for. */
+  isOwnMonth: boolean;
+}
+
+/** What a pending review would bring: at its own month's value if known, else at the latest. */
 export function forecastReview(
   loan: LoanFacts,
   line: ReviewLine,
   euribor: EuriborTable,
 ): ReviewForecast | undefined {
-  const value = latestIndexFor(loan, line, euribor);
+  const own = averagesFor(loan, line, euribor)[line.indexMonth];
+  const value =
+    own === undefined
+      ? latestKnownIndex(loan, line, euribor)
+      : { month: line.indexMonth, index: own };
   if (!value) return undefined;
-  const reviewed = withReview(loan, { kind: 'manual', date: line.date, index: value.index });
-  const outcome = scheduleOf(reviewed).reviews.find(({ n }) => n === line.n);
-  if (!outcome) return undefined;
-  const { rate, payment, previousPayment } = outcome;
-  return { ...value, rate, payment, change: payment - previousPayment };
+  const outcome = previewReview(loan, { kind: 'manual', date: line.date, index: value.index });
+  return outcome && { ...outcome, ...value, isOwnMonth: value.month === line.indexMonth };
+}
+
+/**
+ * The fetched value to offer for a review: its own month's or, if that cannot be out yet, the
+ * latest. An old review never gets today's value.
+ */
+export function indexToOffer(
+  loan: LoanFacts,
+  line: ReviewLine,
+  euribor: EuriborTable,
+  today: Day,
+): IndexValue | undefined {
+  const averages = averagesFor(loan, line, euribor);
+  const index = averages[line.indexMonth];
+  if (index !== undefined) return { month: line.indexMonth, index };
+  const latest = latestOf(averages);
+  const notOutYet = monthsBetween(line.indexMonth, today) <= 1;
+  return latest && latest.month < line.indexMonth && notOutYet ? latest : undefined;
 }
