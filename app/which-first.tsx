@@ -1,0 +1,1 @@
+export { WhichFirstScreen as default } from '@/features/prepay/WhichFirstScreen';
