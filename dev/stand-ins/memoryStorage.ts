@@ -1,0 +1,12 @@
+import type { KeyValueStore } from '@/shared/lib/services/services';
+
+export function createMemoryStorage(
+  values = new Map<string, string>(),
+): KeyValueStore & { values: Map<string, string> } {
+  return {
+    values,
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
