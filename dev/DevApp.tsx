@@ -1,23 +1,21 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { View } from 'react-native';
 import { createEcbRateSource } from '@/device/ecbRateSource';
 import { region } from '@/device/region';
 import type { Services } from '@/shared/lib/services/services';
 import { Root } from '@/shell/Root';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { View } from 'react-native';
 import { version } from '../package.json';
 import { DevPanel } from './DevPanel';
 import { browserFiles } from './stand-ins/browserFiles';
-import { createPhone } from './stand-ins/phone';
+import { createPhone, PHONE_STORAGE_KEY } from './stand-ins/phone';
 import { createStandIns } from './stand-ins/standIns';
-
-const PHONE = 'quitanza-dev/phone';
 
 // The pretend phone outlives a reload, as a real one outlives the app.
 const phone = createPhone({
-  ...JSON.parse(localStorage.getItem(PHONE) ?? '{}'),
+  ...JSON.parse(localStorage.getItem(PHONE_STORAGE_KEY) ?? '{}'),
   presence: 'active',
 });
-phone.subscribe((state) => localStorage.setItem(PHONE, JSON.stringify(state)));
+phone.subscribe((state) => localStorage.setItem(PHONE_STORAGE_KEY, JSON.stringify(state)));
 
 const standIns = createStandIns(phone);
 const ecb = createEcbRateSource();

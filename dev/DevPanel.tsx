@@ -1,11 +1,11 @@
-import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useStore } from 'zustand';
 import { dayOf, instantOf } from '@/shared/domain/dates';
 import type { Loan } from '@/shared/domain/loan';
 import type { Services } from '@/shared/lib/services/services';
 import { putLoan, together } from '@/shared/lib/state/edits';
 import { createRecordsStore } from '@/shared/lib/state/recordsStore';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
 import { sampleEuribor } from './samples/euribor';
 import { extremeLoan, manyLoans, sampleLoans } from './samples/loans';
 import { passTime, type Phone, spendInBackground } from './stand-ins/phone';

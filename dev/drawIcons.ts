@@ -1,5 +1,5 @@
-import { chromium } from '@playwright/test';
 import { MARK } from '@/shared/ui/mark';
+import { chromium } from '@playwright/test';
 import { chromiumOptions } from './chromium';
 
 const NAVY = '#002D72';

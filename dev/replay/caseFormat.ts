@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { PAUSE_KINDS, PREPAYMENT_MODES } from '@/shared/domain/events';
 import { LOAN_DEFAULTS, type Loan, loanSchema } from '@/shared/domain/loan';
 import { INDEX_CLAUSE_DEFAULTS } from '@/shared/domain/terms';
 import { dayValue } from '@/shared/domain/values';
+import { z } from 'zod';
 
 const decimal = (places: number) =>
   z

@@ -1,7 +1,7 @@
-import type { z } from 'zod';
 import { scheduleOf } from '@/shared/domain/engine/scheduleOf';
 import { type Cents, CENTS_PER_UNIT, ONE_PERCENT } from '@/shared/domain/money';
 import { balanceOn } from '@/shared/domain/summary';
+import type { z } from 'zod';
 import type { caseSchema } from './caseFormat';
 
 const money = (cents: Cents) => (cents / CENTS_PER_UNIT).toFixed(2);

@@ -1,6 +1,12 @@
-import { createStore } from 'zustand/vanilla';
 import type { NotificationRequest, NotificationTarget } from '@/shared/lib/services/notifier';
 import type { Presence } from '@/shared/lib/services/services';
+import { createStore } from 'zustand/vanilla';
+
+/** The localStorage key under which the dev entry persists the phone state. */
+export const PHONE_STORAGE_KEY = 'quitanza-dev/phone';
+
+/** The encryption key, as hex, of seeded data and frozen fixtures. */
+export const FIXED_KEY = '0123456789abcdef'.repeat(4);
 
 const NEW_PHONE = {
   key: null as string | null,
@@ -23,6 +29,7 @@ const NEW_PHONE = {
 export const createPhone = (state: Partial<typeof NEW_PHONE> = {}) =>
   createStore(() => ({ ...NEW_PHONE, ...state }));
 
+export type PhoneState = typeof NEW_PHONE;
 export type Phone = ReturnType<typeof createPhone>;
 
 export function passTime(phone: Phone, seconds: number): void {

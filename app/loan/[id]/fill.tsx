@@ -1,4 +1,4 @@
-import { FillScreen } from '@/features/reviews/FillScreen';
 import { loanRoute } from '@/features/navigation/loanRoute';
+import { FillScreen } from '@/features/reviews/FillScreen';
 
 export default loanRoute(FillScreen);

@@ -1,4 +1,4 @@
-import { OutlookScreen } from '@/features/outlook/OutlookScreen';
 import { loanRoute } from '@/features/navigation/loanRoute';
+import { OutlookScreen } from '@/features/outlook/OutlookScreen';
 
 export default loanRoute(OutlookScreen);

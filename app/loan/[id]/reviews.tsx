@@ -1,4 +1,4 @@
-import { ReviewsScreen } from '@/features/reviews/ReviewsScreen';
 import { loanRoute } from '@/features/navigation/loanRoute';
+import { ReviewsScreen } from '@/features/reviews/ReviewsScreen';
 
 export default loanRoute(ReviewsScreen);

@@ -1,4 +1,4 @@
-import { ScheduleScreen } from '@/features/schedule/ScheduleScreen';
 import { loanRoute } from '@/features/navigation/loanRoute';
+import { ScheduleScreen } from '@/features/schedule/ScheduleScreen';
 
 export default loanRoute(ScheduleScreen);

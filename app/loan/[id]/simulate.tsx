@@ -1,4 +1,4 @@
-import { SimulateScreen } from '@/features/prepay/SimulateScreen';
 import { loanRoute } from '@/features/navigation/loanRoute';
+import { SimulateScreen } from '@/features/prepay/SimulateScreen';
 
 export default loanRoute(SimulateScreen);

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { z } from 'zod';
 import type { LoanProps } from '@/features/navigation/loanRoute';
+import { dueDateOf } from '@/shared/domain/engine/periods';
 import type { ReviewLine } from '@/shared/domain/engine/schedule';
 import { tenorsToFetch } from '@/shared/domain/euribor/fill';
 import { indexToOffer, previewReview, tenorAt } from '@/shared/domain/euribor/forecast';
 import type { IndexValue } from '@/shared/domain/euribor/table';
-import { dueDateOf } from '@/shared/domain/engine/periods';
 import type { Review } from '@/shared/domain/events';
 import { upsert } from '@/shared/domain/lists';
 import { tenorName } from '@/shared/lib/format/loanWords';

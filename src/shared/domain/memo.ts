@@ -1,13 +1,13 @@
-/** Remembers a pure function's result for each key. For small key spaces only. */
-export function memo<Key extends string | number, Value extends {}>(
+/** Caches the result of `compute` per key. The cache is unbounded: use small key spaces only. */
+export function memo<Key extends string | number, Value>(
   compute: (key: Key) => Value,
 ): (key: Key) => Value {
-  const known = new Map<Key, Value>();
+  const cache = new Map<Key, Value>();
   return (key) => {
-    let value = known.get(key);
+    let value = cache.get(key);
     if (value === undefined) {
       value = compute(key);
-      known.set(key, value);
+      cache.set(key, value);
     }
     return value;
   };

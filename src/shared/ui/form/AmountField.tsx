@@ -5,38 +5,34 @@ import { useWording } from '@/shared/lib/i18n/WordingProvider';
 import { keepEverything } from './masks';
 import { type FieldProps, TextField } from './TextField';
 
-/** Thousands are grouped only at rest: otherwise one backspace would turn 100,000 into 100.00. */
-type Phase = 'atRest' | 'entered' | 'enteredSelected' | 'typing';
+/** Thousands are grouped only while blurred: otherwise one backspace turns 100,000 into 100.00. */
+type InputState = 'blurred' | 'focused' | 'typing';
 
 export function AmountField<Texts extends FieldValues>(props: FieldProps<Texts>) {
   const { format } = useWording();
-  const [phase, setPhase] = useState<Phase>('atRest');
+  const [inputState, setInputState] = useState<InputState>('blurred');
   const text: string = useWatch({ control: props.control, name: props.name });
-  const reading = readAmount(text);
-  const write = phase === 'atRest' ? format.amountAtRest : format.amountInField;
-  const rewrite = phase !== 'typing' && reading.ok && Number.isSafeInteger(reading.value);
-  const shown = rewrite ? write(reading.value) : text;
+
+  const parsed = readAmount(text);
+  const formatAmount = inputState === 'blurred' ? format.amountAtRest : format.amountInField;
+  const shouldFormat = inputState !== 'typing' && parsed.ok && Number.isSafeInteger(parsed.value);
+  const displayText = shouldFormat ? formatAmount(parsed.value) : text;
 
   return (
     <TextField
       {...props}
       unit={format.symbol}
       input={{
-        value: shown,
+        value: displayText,
         mask: keepEverything,
         inputMode: 'decimal',
-        // Ungrouping would drop the selection that the Tab key makes.
-        selection: phase === 'enteredSelected' ? { start: 0, end: shown.length } : undefined,
-        onFocus: ({ target }) => {
-          const { selectionStart, selectionEnd } = (target ?? {}) as Partial<HTMLInputElement>;
-          setPhase(selectionStart === selectionEnd ? 'entered' : 'enteredSelected');
+        onFocus: () => setInputState('focused'),
+        onChangeText: (nextText) => {
+          const isPaste =
+            nextText.length > 1 && Math.abs(nextText.length - displayText.length) !== 1;
+          setInputState(isPaste ? 'focused' : 'typing');
         },
-        onSelectionChange: () => setPhase((now) => (now === 'enteredSelected' ? 'entered' : now)),
-        onChangeText: (next) => {
-          const pasted = Math.abs(next.length - shown.length) !== 1 && next.length > 1;
-          setPhase(pasted ? 'entered' : 'typing');
-        },
-        onBlur: () => setPhase('atRest'),
+        onBlur: () => setInputState('blurred'),
       }}
     />
   );
