@@ -17,6 +17,7 @@ import type { TableRowContent } from './tableRows';
 const DATE_WIDTH = 8.2;
 const HEADING_WIDTH = 5;
 const GUTTER = 0.5;
+const BADGE_FONT_RATIO = 0.85;
 
 /** Sizes the text so that the widest figures fit side by side, with no sideways scrolling. */
 export function useTableLayout(widestPayment: string, widestBalance: string) {
@@ -81,7 +82,9 @@ export function TableRow({ content, layout, kind }: TableRowProps) {
         </View>
         <View style={styles.line}>
           {content.number && cell(content.number, 'muted', 'caption', 'left')}
-          {content.badge && <Badge {...content.badge} />}
+          {content.badge && (
+            <Badge {...content.badge} maxFontSize={layout.text.fontSize * BADGE_FONT_RATIO} />
+          )}
         </View>
       </View>
       {content.note ? (

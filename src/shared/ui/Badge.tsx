@@ -1,24 +1,37 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { type ColorName, radius, useColors } from './theme';
+import { type ColorName, radius, typography, useColors } from './theme';
 
 const TONES = {
   neutral: ['text', 'border'],
   primary: ['onPrimary', 'primary'],
   saving: ['saving', 'savingSurface'],
   attention: ['attention', 'attentionStrong'],
-} satisfies Record<string, [ink: ColorName, ground: ColorName]>;
+} satisfies Record<string, [textColor: ColorName, backgroundColor: ColorName]>;
 
 export interface BadgeProps {
   label: string;
   tone: keyof typeof TONES;
 }
 
-export function Badge({ label, tone }: BadgeProps) {
-  const [ink, ground] = TONES[tone];
+/** `maxFontSize` disables system font scaling, for a badge inside a fixed-width table column. */
+export function Badge({ label, tone, maxFontSize }: BadgeProps & { maxFontSize?: number }) {
+  const [textColor, backgroundColor] = TONES[tone];
+  const isCompact = maxFontSize !== undefined;
   return (
-    <View style={[styles.badge, { backgroundColor: useColors()[ground] }]}>
-      <Text variant="badge" color={ink} maxFontSizeMultiplier={1.3}>
+    <View
+      style={[
+        styles.badge,
+        isCompact && styles.compact,
+        { backgroundColor: useColors()[backgroundColor] },
+      ]}
+    >
+      <Text
+        variant="badge"
+        color={textColor}
+        maxFontSizeMultiplier={isCompact ? 1 : 1.3}
+        style={isCompact && { fontSize: Math.min(maxFontSize, typography.badge.fontSize) }}
+      >
         {label}
       </Text>
     </View>
@@ -27,4 +40,5 @@ export function Badge({ label, tone }: BadgeProps) {
 
 const styles = StyleSheet.create({
   badge: { flexShrink: 1, paddingHorizontal: 7, paddingVertical: 1, borderRadius: radius.input },
+  compact: { paddingHorizontal: 5 },
 });

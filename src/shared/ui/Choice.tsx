@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Glyph } from './Glyph';
-import { Inline, useNarrowerThan } from './layout';
+import { Inline, Stack, useNarrowerThan } from './layout';
 import { Stat } from './Stat';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -80,7 +80,7 @@ export function OptionCard({ title, chosen, onPress, children }: OptionCardProps
           {title}
         </Text>
       </Inline>
-      {children}
+      <Stack gap="sm">{children}</Stack>
     </Tap>
   );
 }

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Glyph, type GlyphName } from './Glyph';
 import { Stack } from './layout';
 import { Text } from './Text';
 import { common, radius, space, themedStyles } from './theme';
+
+/** The fraction of the window height in which a message is vertically centered. */
+const MIN_HEIGHT_RATIO = 0.65;
 
 interface MessageProps {
   icon: GlyphName;
@@ -17,8 +20,9 @@ interface MessageProps {
 /** An empty, finished or failed state. */
 export function Message({ icon, title, body, children }: MessageProps) {
   const styles = useStyles();
+  const minHeight = useWindowDimensions().height * MIN_HEIGHT_RATIO;
   return (
-    <Stack style={styles.message}>
+    <Stack style={[styles.message, { minHeight }]}>
       <View style={styles.emblem}>
         <Glyph name={icon} size={32} />
       </View>
@@ -48,7 +52,7 @@ export function BarePage({ children }: { children?: ReactNode }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  message: { paddingVertical: space.xl, paddingHorizontal: space.sm },
+  message: { justifyContent: 'center', paddingVertical: space.xl, paddingHorizontal: space.sm },
   emblem: {
     alignSelf: 'center',
     padding: 20,

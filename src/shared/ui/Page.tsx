@@ -9,7 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
 import { RoundButton } from './Button';
-import { Inline, Stack } from './layout';
+import { Inline, Stack, useNarrowerThan } from './layout';
 import { Text } from './Text';
 import { common, space, TAP_SIZE, themedStyles } from './theme';
 
@@ -40,6 +40,7 @@ function TitleBar({ title, kind, action }: Pick<PageProps, 'title' | 'kind' | 'a
   const styles = useStyles();
   const { t } = useWording();
   const isTab = kind === 'tab';
+  const maxLargeTitleLength = useNarrowerThan(360) ? 16 : 22;
   return (
     <Inline gap="sm" style={[common.column, styles.bar]}>
       {!isTab && (
@@ -51,7 +52,7 @@ function TitleBar({ title, kind, action }: Pick<PageProps, 'title' | 'kind' | 'a
       )}
       <Text
         role="heading"
-        variant={isTab ? 'headline' : title.length > 22 ? 'strong' : 'title'}
+        variant={isTab ? 'headline' : title.length > maxLargeTitleLength ? 'strong' : 'title'}
         align={isTab ? 'left' : 'center'}
         maxFontSizeMultiplier={1.3}
         style={common.fill}

@@ -25,12 +25,13 @@ export function useNarrowerThan(width: number): boolean {
 export function Columns({
   gap = 'md',
   stackBelow = 280,
+  style,
   children,
   ...rest
 }: SpacedProps & { stackBelow?: number }) {
   const stacked = useNarrowerThan(stackBelow);
   return (
-    <View style={[!stacked && styles.columns, { gap: space[gap] }]} {...rest}>
+    <View style={[!stacked && styles.columns, { gap: space[gap] }, style]} {...rest}>
       {Children.map(
         children,
         (child) => isValidElement(child) && <View style={!stacked && common.fill}>{child}</View>,

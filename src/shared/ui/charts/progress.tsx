@@ -48,7 +48,12 @@ export function ArcGauge({ figure, ...props }: ProgressProps & { figure: string 
         )}
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.centre]}>
-        <Text variant="headline" color="primary" allowFontScaling={false} style={styles.figure}>
+        <Text
+          variant={props.percent === 100 ? 'title' : 'headline'}
+          color="primary"
+          allowFontScaling={false}
+          style={styles.figure}
+        >
           {figure}
         </Text>
         <Text variant="tiny" color="muted" allowFontScaling={false}>

@@ -63,7 +63,7 @@ export function SheetFrame({ title, onClose, footer, children }: SheetProps) {
           <Stack style={styles.content}>{children}</Stack>
         </ScrollView>
         {footer && (
-          <Stack gap="sm" style={styles.content}>
+          <Stack gap="sm" style={[styles.content, styles.footer]}>
             {footer}
           </Stack>
         )}
@@ -89,5 +89,6 @@ const useStyles = themedStyles((colors) => ({
   },
   head: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
   scroll: { flexGrow: 0 },
+  footer: { paddingTop: space.sm },
   content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
 }));
