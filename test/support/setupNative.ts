@@ -19,3 +19,9 @@ jest.mock('@shopify/flash-list', () => ({
 jest.mock('@/shell/routes', () => ({
   routes: jest.requireActual('expo-router/testing-library').getMockContext('app'),
 }));
+
+// createURL reads the scheme from the app manifest, which exists only in a build.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `quitanza://${path}`,
+}));
