@@ -20,7 +20,7 @@ export function LockGate({ children }: { children: ReactNode }) {
   const services = useServices();
   const store = useRecordsStore();
   const [appLock] = useState(() => createAppLock(services, store));
-  const { locked, everOpened, presence } = useStore(appLock.state);
+  const { locked, everOpened, resetCount, presence } = useStore(appLock.state);
   const isOn = useRecords(({ lock }) => lock !== null);
 
   useEffect(() => appLock.watch(), [appLock]);
@@ -31,7 +31,12 @@ export function LockGate({ children }: { children: ReactNode }) {
 
   return (
     <AppLockContext value={appLock}>
-      <View aria-hidden={locked} collapsable={false} style={locked ? styles.hidden : common.fill}>
+      <View
+        key={resetCount}
+        aria-hidden={locked}
+        collapsable={false}
+        style={locked ? styles.hidden : common.fill}
+      >
         {everOpened && children}
       </View>
       {locked && (
@@ -50,13 +55,14 @@ export function LockGate({ children }: { children: ReactNode }) {
   );
 }
 
-/** Unlocking after a launch opens Home, whatever link launched the app. */
+/** Opens Home after a locked launch or a session reset, ignoring the initial deep link. */
 export function useHomeAfterLockedLaunch(): void {
-  const { launchedLocked } = useAppLock();
-  const [firstPath] = useState(usePathname());
+  const { launchedLocked, state } = useAppLock();
+  const startsAtHome = launchedLocked || state.getState().resetCount > 0;
+  const [initialPath] = useState(usePathname());
   useEffect(() => {
-    if (launchedLocked && firstPath !== '/') goHome();
-  }, [launchedLocked, firstPath]);
+    if (startsAtHome && initialPath !== '/') goHome();
+  }, [startsAtHome, initialPath]);
 }
 
 const styles = StyleSheet.create({ hidden: { display: 'none' } });

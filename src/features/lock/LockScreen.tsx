@@ -13,7 +13,7 @@ import { ChoosePasscode, EnterPasscode } from './passcodeSteps';
 
 export function LockScreen() {
   const { t } = useWording();
-  const { open } = useAppLock();
+  const { open, resetSession } = useAppLock();
   const biometrics = useBiometrics();
   const eraseAll = useEraseAll();
   const [step, setStep] = useState<'enter' | 'forgot' | 'choose'>('enter');
@@ -24,8 +24,8 @@ export function LockScreen() {
     const reset = async () => {
       if (await biometrics.prompt()) setStep('choose');
     };
-    const erase = async () => {
-      if (await eraseAll()) open();
+    const eraseData = async () => {
+      if (await eraseAll()) resetSession();
     };
     return (
       <BarePage>
@@ -40,7 +40,7 @@ export function LockScreen() {
           <Button
             label={t('erase.action')}
             variant={biometrics.offered ? 'quietDanger' : 'danger'}
-            onPress={erase}
+            onPress={eraseData}
           />
           <Button label={t('common.back')} variant="quiet" onPress={() => setStep('enter')} />
         </Message>

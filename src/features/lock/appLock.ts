@@ -21,6 +21,8 @@ export function createAppLock(
   const state = createStore(() => ({
     locked: launchedLocked,
     everOpened: !launchedLocked,
+    /** The number of times that all data was erased from the lock screen. */
+    resetCount: 0,
     presence: presence.current(),
   }));
   const enqueue = createQueue();
@@ -84,6 +86,14 @@ export function createAppLock(
     open(): void {
       state.setState({ locked: false, everOpened: true });
       void forgetTries();
+    },
+    /** Unlocks without authentication, so the hidden screens and their state are discarded. */
+    resetSession(): void {
+      state.setState(({ resetCount }) => ({
+        locked: false,
+        everOpened: true,
+        resetCount: resetCount + 1,
+      }));
     },
   };
 }

@@ -1,7 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
+import { useServices } from '@/shared/lib/state/context';
 import { Button } from '../Button';
 import type { ChoiceProps } from '../Choice';
 import { Glyph } from '../Glyph';
@@ -11,6 +12,19 @@ import { Text } from '../Text';
 import { fonts, space, themedStyles } from '../theme';
 import { FieldFrame } from './FieldFrame';
 
+/** Android's picker is a native dialog. Left open, it would stay above the lock screen. */
+function useBlurInBackground<Value>() {
+  const { presence } = useServices();
+  const pickerRef = useRef<Picker<Value>>(null);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    return presence.subscribe((appState) => {
+      if (appState === 'background') pickerRef.current?.blur();
+    });
+  }, [presence]);
+  return pickerRef;
+}
+
 /** The platform's own picker, behind a box that looks like the other fields. */
 export function Select<Value extends string | number>(
   props: ChoiceProps<Value> & { hint?: string },
@@ -19,6 +33,7 @@ export function Select<Value extends string | number>(
   const styles = useStyles();
   const { t } = useWording();
   const [open, setOpen] = useState(false);
+  const pickerRef = useBlurInBackground<Value>();
   const close = () => setOpen(false);
   const chosen = options.find((option) => option.value === value)?.label;
   // On iOS the picker is a wheel, which needs a sheet. Elsewhere it opens its own list.
@@ -26,6 +41,7 @@ export function Select<Value extends string | number>(
 
   const picker = (
     <Picker
+      ref={pickerRef}
       aria-label={label}
       accessibilityLabel={label}
       prompt={label}
