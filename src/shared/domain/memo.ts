@@ -2,13 +2,6 @@
 export function memo<Key extends string | number, Value>(
   compute: (key: Key) => Value,
 ): (key: Key) => Value {
-  const cache = new Map<Key, Value>();
-  return (key) => {
-    let value = cache.get(key);
-    if (value === undefined) {
-      value = compute(key);
-      cache.set(key, value);
-    }
-    return value;
-  };
+  const cache: Partial<Record<Key, Value>> = Object.create(null);
+  return (key) => (cache[key] ??= compute(key));
 }

@@ -10,7 +10,7 @@ export const HUNDRED_PERCENT: Rate = 100 * ONE_PERCENT;
 
 /** Below this, a floating-point quotient lands on a half only when the true one does. */
 const EXACT_PRODUCT = 2 ** 52;
-const { round } = Math;
+const MAX_INT32 = 2 ** 31 - 1;
 
 /** The exact quotient, with ties away from zero. */
 export function divideRounded(dividend: bigint, divisor: bigint): number {
@@ -19,14 +19,15 @@ export function divideRounded(dividend: bigint, divisor: bigint): number {
   return Number((2n * dividend + half) / (2n * divisor));
 }
 
-/** `value × numerator ÷ denominator` for integers, exact, with ties away from zero. */
+/** `value × numerator ÷ denominator` for integers, with ties away from zero. `denominator` > 0. */
 export function scaleRounded(value: number, numerator: number, denominator: number): number {
   const product = value * numerator;
-  if (product > 0) {
-    if (product < EXACT_PRODUCT) return round(product / denominator);
-  } else if (product > -EXACT_PRODUCT) {
-    return 0 - round(-product / denominator);
+  const biasedQuotient = product / denominator + 0.5;
+  // Called once per schedule row. Without a JIT, `| 0` is much faster than a call to Math.round.
+  if (product >= 0 && product < EXACT_PRODUCT && biasedQuotient < MAX_INT32) {
+    return biasedQuotient | 0;
   }
+  if (product < 0) return 0 - scaleRounded(-value, numerator, denominator);
   return divideRounded(BigInt(value) * BigInt(numerator), BigInt(denominator));
 }
 

@@ -17,8 +17,8 @@ export function monthlyShareOf(dayCount: DayCount): MonthlyShare {
   return dayCount === 'ACT/360' ? TWELFTH_OF_365_OVER_360 : TWELFTH;
 }
 
-/** Floating point is trusted only this far from a rounding boundary, relative to the result. */
-const MARGIN = 1e-11;
+/** In cents. Beyond this distance from an integer, floating-point error could flip the rounding. */
+const MAX_ROUNDING_DISTANCE = 0.4999;
 const { ceil, expm1, log1p, round } = Math;
 
 /** The unrounded installment, as a fraction with a positive divisor. */
@@ -43,8 +43,10 @@ export function installmentFor(
   if (rate === 0) return scaleRounded(balance, 1, count) || 1;
   const r = (rate * share.numerator) / share.denominator;
   const estimate = (balance * r) / -expm1(-count * log1p(r));
-  const rounded = round(estimate * (1 + MARGIN));
-  if (rounded - 0.5 < estimate * (1 - MARGIN)) return rounded || 1;
+  // An estimate that overflows int32 fails the distance check and takes the exact path too.
+  const rounded = (estimate + 0.5) | 0;
+  const distance = rounded - estimate;
+  if (distance < MAX_ROUNDING_DISTANCE && -distance < MAX_ROUNDING_DISTANCE) return rounded || 1;
   const { dividend, divisor } = exactInstallment(balance, rate, share, count);
   return divideRounded(dividend, divisor) || 1;
 }

@@ -37,8 +37,8 @@ function advance(ledger: Ledger, through: number, reviewed: number): void {
 
 function openLedger(loan: LoanFacts): Ledger {
   const { dayCount } = loan;
-  const reviewsByDate = new Map<Day, Review>();
-  for (const review of loan.reviews) reviewsByDate.set(review.date, review);
+  const reviewsByDate: Record<Day, Review> = Object.create(null);
+  loan.reviews.forEach((review) => (reviewsByDate[review.date] = review));
   return {
     loan,
     schedule: {

@@ -42,7 +42,7 @@ export interface Ledger {
   /** The installment that the next review affects. */
   nextReview: number;
   cursor: ReviewCursor | null;
-  reviewsByDate: ReadonlyMap<Day, Review>;
+  reviewsByDate: Readonly<Record<Day, Review>>;
 }
 
 /** Past any installment, and still a small integer. */

@@ -41,7 +41,7 @@ export function holdReview(ledger: Ledger, cursor: ReviewCursor): void {
   const { terms, month, projectedRate } = cursor;
   const date = cursor.dates[month]!;
   const indexMonth = cursor.months[month - terms.indexLagMonths]!;
-  const review = ledger.reviewsByDate.get(date);
+  const review = ledger.reviewsByDate[date];
   const previousPayment = ledger.payment;
   let status: ReviewStatus = 'skipped';
 
