@@ -1,6 +1,6 @@
 import { monthlyDays } from '@/shared/domain/dates';
 import { baseMonthOf } from '@/shared/domain/engine/periods';
-import type { Row, Schedule } from '@/shared/domain/engine/schedule';
+import type { ReviewLine, Row, Schedule } from '@/shared/domain/engine/schedule';
 import type { LoanFacts } from '@/shared/domain/loan';
 import type { Cents } from '@/shared/domain/money';
 
@@ -14,7 +14,23 @@ type Run = [
   interests: Cents[],
 ];
 
-export type PackedSchedule = Omit<Schedule, 'rows'> & { runs: Run[] };
+// As objects, the property names of the review lines would be half of the serialized cache.
+function packReview(line: ReviewLine) {
+  const { date, n, status, indexMonth, spread, rate, payment, previousPayment } = line;
+  return [date, n, status, indexMonth, spread, rate, payment, previousPayment] as const;
+}
+
+type PackedReview = ReturnType<typeof packReview>;
+
+function unpackReview(tuple: PackedReview): ReviewLine {
+  const [date, n, status, indexMonth, spread, rate, payment, previousPayment] = tuple;
+  return { date, n, status, indexMonth, spread, rate, payment, previousPayment };
+}
+
+export type PackedSchedule = Omit<Schedule, 'rows' | 'reviews'> & {
+  runs: Run[];
+  reviews: PackedReview[];
+};
 
 function continues(row: Row, previous: Row | undefined): boolean {
   return (
@@ -26,7 +42,7 @@ function continues(row: Row, previous: Row | undefined): boolean {
   );
 }
 
-export function packSchedule({ rows, ...rest }: Schedule): PackedSchedule {
+export function packSchedule({ rows, reviews, ...rest }: Schedule): PackedSchedule {
   const runs: Run[] = [];
   let interests: Cents[] = [];
   for (const row of rows) {
@@ -37,10 +53,13 @@ export function packSchedule({ rows, ...rest }: Schedule): PackedSchedule {
     }
     interests.push(row.interest);
   }
-  return { ...rest, runs };
+  return { ...rest, runs, reviews: reviews.map(packReview) };
 }
 
-export function unpackSchedule(loan: LoanFacts, { runs, ...rest }: PackedSchedule): Schedule {
+export function unpackSchedule(
+  loan: LoanFacts,
+  { runs, reviews, ...rest }: PackedSchedule,
+): Schedule {
   const rows: Row[] = [];
   const base = baseMonthOf(loan);
   let n = 0;
@@ -66,5 +85,5 @@ export function unpackSchedule(loan: LoanFacts, { runs, ...rest }: PackedSchedul
       lastRate = rate;
     }
   }
-  return { ...rest, rows };
+  return { ...rest, rows, reviews: reviews.map(unpackReview) };
 }
