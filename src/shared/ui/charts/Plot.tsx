@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { MonthNumber } from '@/shared/domain/dates';
 import { sumOf } from '@/shared/domain/money';
 import { type Colors, useColors } from '../theme';
+import { buildLinePath } from './linePath';
 import type { ChartBar, ChartLine, Scale } from './scale';
 
 export const BAR_BAND = 56;
@@ -19,7 +20,7 @@ interface PlotProps {
 function drawLine({ points, color, dashed, filled }: ChartLine, scale: Scale, colors: Colors) {
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last || first === last) return null;
-  const path = `M${points.map(([month, value]) => `${scale.x(month).toFixed(1)} ${scale.y(value).toFixed(1)}`).join('L')}`;
+  const path = buildLinePath(points, scale);
   return (
     <>
       {filled && (
