@@ -1,5 +1,13 @@
 import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
-import { Animated, Keyboard, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
+import {
+  Animated,
+  Keyboard,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
@@ -9,6 +17,7 @@ import { Text } from '../Text';
 import { common, space, themedStyles } from '../theme';
 import { useLayer } from './layers';
 import { useBackButton } from './useBackButton';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 export interface SheetProps {
   title: string;
@@ -35,6 +44,7 @@ export function SheetFrame({ title, onClose, footer, children }: SheetProps) {
   const { top, bottom } = useSafeAreaInsets();
   const rise = useRise();
 
+  const { scrollRef, contentRef } = useScrollToFocusedInput();
   useBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -59,8 +69,15 @@ export function SheetFrame({ title, onClose, footer, children }: SheetProps) {
           </Text>
           <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
         </Inline>
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.scroll}>
-          <Stack style={styles.content}>{children}</Stack>
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
+        >
+          <View ref={contentRef} collapsable={false}>
+            <Stack style={styles.content}>{children}</Stack>
+          </View>
         </ScrollView>
         {footer && (
           <Stack gap="sm" style={[styles.content, styles.footer]}>
