@@ -3,7 +3,7 @@ import type { Loan } from '@/shared/domain/loan';
 import type { LoanSummary } from '@/shared/domain/summary';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
 import { ArcGauge } from '@/shared/ui/charts/progress';
-import { Card, Columns, Inline, Note } from '@/shared/ui/layout';
+import { Card, Columns, Inline, Note, Stack, useNarrowerThan } from '@/shared/ui/layout';
 import { Stat } from '@/shared/ui/Stat';
 import { common } from '@/shared/ui/theme';
 import { StatusBadge } from './StatusBadge';
@@ -11,10 +11,13 @@ import { StatusBadge } from './StatusBadge';
 export function SummaryCard({ loan, summary }: { loan: Loan; summary: LoanSummary }) {
   const { t, format } = useWording();
   const { next, percentRepaid } = summary;
+  // With large text, the balance needs the card's full width.
+  const isStacked = useNarrowerThan(280);
+  const Header = isStacked ? Stack : Inline;
   return (
     <Card>
-      <Inline gap="sm">
-        <View style={common.fill}>
+      <Header gap="sm">
+        <View style={!isStacked && common.fill}>
           <Stat
             variant="display"
             color="primary"
@@ -28,7 +31,7 @@ export function SummaryCard({ loan, summary }: { loan: Loan; summary: LoanSummar
           figure={format.percent(percentRepaid)}
           label={t('loan.repaid')}
         />
-      </Inline>
+      </Header>
       <StatusBadge summary={summary} startDate={loan.startDate} />
       <Columns>
         {next ? (

@@ -36,7 +36,7 @@ export function ArcGauge({ figure, ...props }: ProgressProps & { figure: string 
   const colors = useColors();
   const arc = { d: ARC, fill: 'none', strokeWidth: 11, strokeLinecap: 'round' } as const;
   return (
-    <View {...progressRole(props)}>
+    <View {...progressRole(props)} style={styles.gauge}>
       <Svg width={104} height={82}>
         <Path {...arc} stroke={colors.track} />
         {props.percent > 0 && (
@@ -67,6 +67,7 @@ export function ArcGauge({ figure, ...props }: ProgressProps & { figure: string 
 const useStyles = themedStyles((colors) => ({
   track: { height: space.sm, borderRadius: radius.tile, backgroundColor: colors.track },
   filled: { height: space.sm, borderRadius: radius.tile, backgroundColor: colors.progress },
+  gauge: { alignSelf: 'center' },
   centre: { alignItems: 'center', paddingTop: space.xxl },
   figure: { lineHeight: 28 },
 }));
