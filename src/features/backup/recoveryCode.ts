@@ -10,7 +10,7 @@ import { BackupError } from './backupError';
 // Crockford's base 32, which leaves out the letters that are misread. 28 symbols hold 140 bits.
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const SECRET_LENGTH = 28;
-export const CODE_LENGTH = 32;
+const CODE_LENGTH = 32;
 
 const sha256 = (text: string) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
 

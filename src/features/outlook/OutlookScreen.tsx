@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { z } from 'zod';
 import type { LoanProps } from '@/features/navigation/loanRoute';
+import { FetchEuriborButton } from '@/features/reviews/FetchEuriborButton';
 import { OverdueNotice } from '@/features/reviews/reviewNotices';
 import { useEuriborFetch } from '@/features/reviews/useEuriborFetch';
 import { monthsBetween } from '@/shared/domain/dates';
@@ -14,7 +15,6 @@ import { tenorName } from '@/shared/lib/format/loanWords';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
 import { useEuribor, useToday } from '@/shared/lib/state/context';
 import { Badge } from '@/shared/ui/Badge';
-import { Button } from '@/shared/ui/Button';
 import { optional } from '@/shared/ui/form/fieldRules';
 import { RateField } from '@/shared/ui/form/fields';
 import { useSchemaForm } from '@/shared/ui/form/useSchemaForm';
@@ -24,7 +24,6 @@ import { Page } from '@/shared/ui/Page';
 import { Stat } from '@/shared/ui/Stat';
 import { Text } from '@/shared/ui/Text';
 import { common } from '@/shared/ui/theme';
-import { useBusy } from '@/shared/ui/useSave';
 import { RateChart } from './RateChart';
 
 const MOVES = [
@@ -93,24 +92,15 @@ function Scenarios({ loan, line, tenor }: LoanProps & { line: ReviewLine; tenor:
   const today = useToday();
   const euribor = useEuribor();
   const { fetchHistory, fetchLatest, credit } = useEuriborFetch();
-  const [busy, run] = useBusy();
+
   const averages = averagesFor(loan, line, euribor);
   const fetched = latestOf(averages);
   const latest = latestKnownIndex(loan, line, euribor);
   // When at most one month can be missing, there is no need for the whole history again.
-  const refresh = () =>
+  const refreshEuribor = () =>
     fetched && monthsBetween(fetched.month, today) <= 2
       ? fetchLatest(tenor)
       : fetchHistory([tenor]);
-  const fetchButton = (
-    <Button
-      variant="secondary"
-      icon="download"
-      label={t('reviews.fetch')}
-      busy={busy}
-      onPress={() => run(refresh)}
-    />
-  );
 
   return (
     <>
@@ -129,7 +119,7 @@ function Scenarios({ loan, line, tenor }: LoanProps & { line: ReviewLine; tenor:
         ) : (
           <Text>{t('outlook.noIndex')}</Text>
         )}
-        {fetchButton}
+        <FetchEuriborButton onFetch={refreshEuribor} />
         {fetched && <Note>{credit}</Note>}
       </Card>
       <Note>{t('outlook.caveat', { date: format.day(dueDateOf(loan, line.n)) })}</Note>

@@ -5,12 +5,13 @@ import { payoffDays, payoffOn } from '@/shared/domain/prepay/payoff';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
 import { useToday } from '@/shared/lib/state/context';
 import { Button } from '@/shared/ui/Button';
-import { DateField, RateField } from '@/shared/ui/form/fields';
+import { DateField } from '@/shared/ui/form/fields';
 import { useSchemaForm } from '@/shared/ui/form/useSchemaForm';
 import { Columns, Note } from '@/shared/ui/layout';
 import { FactRow, ListCard } from '@/shared/ui/List';
 import { Sheet } from '@/shared/ui/overlay/Sheet';
 import { Stat } from '@/shared/ui/Stat';
+import { FeeField } from './FeeField';
 import { feeRule, feeText } from './planTexts';
 import { useRecordPrepayments } from './PrepaymentSheet';
 
@@ -56,7 +57,7 @@ export function PayoffSheet({
     >
       <Columns>
         <DateField control={control} name="date" label={t('common.date')} />
-        <RateField control={control} name="feeRate" signed={false} label={t('prepayment.fee')} />
+        <FeeField control={control} name="feeRate" />
       </Columns>
       {parsed && (
         <>

@@ -13,10 +13,11 @@ import { useToday } from '@/shared/lib/state/context';
 import { optionsOf } from '@/shared/ui/Choice';
 import { AmountField } from '@/shared/ui/form/AmountField';
 import { textOf } from '@/shared/ui/form/fieldRules';
-import { DateField, RateField, SegmentedField } from '@/shared/ui/form/fields';
+import { DateField, SegmentedField } from '@/shared/ui/form/fields';
 import { FormSheet } from '@/shared/ui/form/FormSheet';
 import { useSchemaForm } from '@/shared/ui/form/useSchemaForm';
 import { FieldPair, Note } from '@/shared/ui/layout';
+import { FeeField } from './FeeField';
 import { feeRule, feeText } from './planTexts';
 
 /** Saves prepayments, and remembers their fee for the next one. */
@@ -93,13 +94,7 @@ export function PrepaymentSheet({ loan, event, onClose, onRecorded }: Prepayment
           options={optionsOf(PREPAYMENT_MODES, (mode) => t(`prepayment.mode.${mode}`))}
         />
       )}
-      <RateField
-        control={control}
-        name="feeRate"
-        signed={false}
-        label={t('prepayment.fee')}
-        hint={t('prepayment.feeHint')}
-      />
+      <FeeField control={control} name="feeRate" hint={t('prepayment.feeHint')} />
       {event?.id && (
         <DeleteEventButton loan={loan} list="prepayments" id={id} onDeleted={onClose} />
       )}

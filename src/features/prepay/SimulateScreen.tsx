@@ -12,7 +12,7 @@ import { Button } from '@/shared/ui/Button';
 import { optionsOf } from '@/shared/ui/Choice';
 import { Disclosure } from '@/shared/ui/Disclosure';
 import { AmountField } from '@/shared/ui/form/AmountField';
-import { DateField, RateField, SegmentedField } from '@/shared/ui/form/fields';
+import { DateField, SegmentedField } from '@/shared/ui/form/fields';
 import type { SchemaForm } from '@/shared/ui/form/useSchemaForm';
 import { Columns } from '@/shared/ui/layout';
 import { ListCard, ListRow } from '@/shared/ui/List';
@@ -21,6 +21,7 @@ import { useConfirm } from '@/shared/ui/overlay/useConfirm';
 import { goBack, Page } from '@/shared/ui/Page';
 import { useSave } from '@/shared/ui/useSave';
 import { BeforeAndAfter } from './BeforeAndAfter';
+import { FeeField } from './FeeField';
 import { GoalSheet } from './GoalSheet';
 import { ModeCards } from './ModeCards';
 import { PayoffSheet } from './PayoffSheet';
@@ -53,13 +54,7 @@ function PlanFields({ form }: { form: SchemaForm<PlanTexts, Plan> }) {
             hint={t('simulate.untilHint')}
           />
         )}
-        <RateField
-          control={control}
-          name="feeRate"
-          signed={false}
-          label={t('prepayment.fee')}
-          hint={t('prepayment.feeHint')}
-        />
+        <FeeField control={control} name="feeRate" hint={t('prepayment.feeHint')} />
       </Disclosure>
     </>
   );

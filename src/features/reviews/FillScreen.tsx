@@ -17,6 +17,7 @@ import { Notice } from '@/shared/ui/Notice';
 import { goBack, Page } from '@/shared/ui/Page';
 import { useBusy, useSave } from '@/shared/ui/useSave';
 import { reviewFormula } from './describeReview';
+import { FetchEuriborButton } from './FetchEuriborButton';
 import { useEuriborFetch } from './useEuriborFetch';
 
 export function FillScreen(props: LoanProps) {
@@ -57,7 +58,7 @@ export function FillScreen(props: LoanProps) {
     const edit = editLoan(loan.id, (latest) => fillWithLag(latest, lag, euribor, today));
     if (await save(edit, t('fill.applied', { count: lines.length }))) goBack();
   };
-  const fetchAgain = () =>
+  const fetchMissingMonths = () =>
     fetchHistory(tenorsToFetch(filled, overdueReviews(filled, today), euribor));
   const currentRow = (of: typeof loan) => {
     const { rows } = scheduleOf(of);
@@ -76,13 +77,7 @@ export function FillScreen(props: LoanProps) {
             onPress={() => run(apply)}
           />
         ) : (
-          <Button
-            variant="secondary"
-            icon="download"
-            label={t('reviews.fetch')}
-            busy={busy}
-            onPress={() => run(fetchAgain)}
-          />
+          <FetchEuriborButton onFetch={fetchMissingMonths} />
         )
       }
     >
@@ -102,6 +97,7 @@ export function FillScreen(props: LoanProps) {
                 ))}
               </Columns>
               <Note>{`${t('fill.hint', { date: format.day(currentRow(filled)?.dueDate ?? today) })} ${credit}`}</Note>
+              {loan.prepayments.length === 0 && <Note>{t('fill.prepaymentsHint')}</Note>}
             </Section>
             {left > 0 && <Notice tone="attention" body={t('fill.left', { count: left })} />}
           </Stack>

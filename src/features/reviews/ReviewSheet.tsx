@@ -24,7 +24,8 @@ import { Notice } from '@/shared/ui/Notice';
 import { showToast } from '@/shared/ui/overlay/toast';
 import { useConfirm } from '@/shared/ui/overlay/useConfirm';
 import { NO_VALUE, Stat } from '@/shared/ui/Stat';
-import { useBusy, useSave } from '@/shared/ui/useSave';
+import { useSave } from '@/shared/ui/useSave';
+import { FetchEuriborButton } from './FetchEuriborButton';
 import { useEuriborFetch } from './useEuriborFetch';
 
 const SOURCES = ['index', 'letter'] as const;
@@ -40,7 +41,7 @@ export function ReviewSheet({
   const save = useSave();
   const confirm = useConfirm();
   const { fetchHistory, credit } = useEuriborFetch();
-  const [fetching, run] = useBusy();
+
   const { date } = line;
 
   const stored = loan.reviews.find((review) => review.date === date);
@@ -169,15 +170,7 @@ export function ReviewSheet({
       <Note>
         {t('reviews.firstAffected', { n: line.n, date: format.day(dueDateOf(loan, line.n)) })}
       </Note>
-      {texts.source === 'index' && (
-        <Button
-          variant="secondary"
-          icon="download"
-          label={t('reviews.fetch')}
-          busy={fetching}
-          onPress={() => run(fetchIndex)}
-        />
-      )}
+      {texts.source === 'index' && <FetchEuriborButton onFetch={fetchIndex} />}
       <Disclosure
         title={t('reviews.spreadChanged')}
         startsOpen={texts.spread !== ''}

@@ -66,7 +66,6 @@ export type LoanFacts = z.infer<typeof loanFactsSchema>;
 
 /** Everything that belongs to a loan is inside it, so deleting one leaves nothing behind. */
 export type Loan = z.infer<typeof loanSchema>;
-export type LoanKind = Loan['kind'];
 export type DayCount = Loan['dayCount'];
 
 export const LOAN_DEFAULTS = {

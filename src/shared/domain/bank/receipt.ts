@@ -65,7 +65,7 @@ export function impliedRate(loan: Loan, receipt: Receipt): Rate | undefined {
 }
 
 /** The receipt's payment, less the monthly charge where it seems to include it. */
-export function installmentOn(loan: Loan, receipt: Receipt): Cents {
+function installmentOn(loan: Loan, receipt: Receipt): Cents {
   const excess = receipt.payment - (rowFor(loan, receipt)?.payment ?? 0);
   const includesCharge = excess > loan.monthlyCharge / 2 && receipt.payment > loan.monthlyCharge;
   return receipt.payment - (includesCharge ? loan.monthlyCharge : 0);

@@ -27,7 +27,7 @@ export function firstInstallmentFrom(loan: LoanDates, day: Day): number {
 }
 
 /** The start is not exactly one month before the first due date. */
-export function hasOddFirstPeriod(loan: LoanDates): boolean {
+function hasOddFirstPeriod(loan: LoanDates): boolean {
   const { month, dayOfMonth } = partsOf(loan.startDate);
   return dayOfMonth !== loan.paymentDay || month !== baseMonthOf(loan);
 }

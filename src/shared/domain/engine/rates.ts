@@ -7,7 +7,7 @@ import { firstInstallmentFrom } from './periods';
 import type { ReviewStatus } from './schedule';
 
 /** Index plus spread, within the contract's floors and cap. */
-export function contractRate(terms: IndexedTerms, index: Rate, spread: Rate): Rate {
+function contractRate(terms: IndexedTerms, index: Rate, spread: Rate): Rate {
   const rate = (index < 0 && terms.indexFloorAtZero ? 0 : index) + spread;
   return rate < terms.minRate ? terms.minRate : rate > terms.maxRate ? terms.maxRate : rate;
 }

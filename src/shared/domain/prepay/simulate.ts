@@ -53,7 +53,7 @@ export function withPlan<Facts extends LoanFacts>(loan: Facts, plan: Plan): Fact
 export const plannedLines = (planned: LoanFacts) =>
   scheduleOf(planned).prepayments.filter(({ id }) => id === PLANNED);
 
-export function figuresOf(loan: LoanFacts, planned: LoanFacts): Figures {
+function figuresOf(loan: LoanFacts, planned: LoanFacts): Figures {
   const before = scheduleOf(loan);
   const after = scheduleOf(planned);
   const lines = plannedLines(planned);

@@ -19,7 +19,7 @@ export interface ChartBar {
 }
 
 /** Three or four round values that take in zero and every value given. */
-export function valueTicks(lowest: number, highest: number): number[] {
+function valueTicks(lowest: number, highest: number): number[] {
   const low = Math.min(0, lowest);
   const rough = Math.max(highest - low, 300) / 3;
   const magnitude = 10 ** Math.floor(Math.log10(rough));
