@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
 import { type Day, instantOf } from '@/shared/domain/dates';
 import { EMPTY_RECORDS, type Records, STORE_FORMAT } from '@/shared/lib/storage/records';
+import type { Page } from '@playwright/test';
 import { encryptText } from './nodeCrypto';
 import { FIXED_KEY, PHONE_STORAGE_KEY, type PhoneState } from './stand-ins/phone';
 

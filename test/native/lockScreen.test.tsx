@@ -1,7 +1,6 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Root } from '@/shell/Root';
 import { TEST_LOCK } from '../../dev/samples/lock';
-import { pressButton } from '../support/screenActions';
 import { createTestDevice, seedStore } from '../support/testDevice';
 
 async function renderLockedApp(phoneState) {

@@ -1,8 +1,8 @@
 import { explainReceipt } from '@/shared/domain/bank/explain';
 import { impliedRate } from '@/shared/domain/bank/receipt';
+import { runGenerator } from '../../dev/runGenerator';
 import { fixedTerms, makeLoan } from '../../dev/samples/loans';
 import { createReceiptScenario } from '../../dev/samples/receiptScenarios';
-import { runGenerator } from '../../dev/runGenerator';
 import { listSeeds } from '../support/randomLoans';
 import { buildReferenceSchedule } from '../support/reference/referenceSchedule';
 

@@ -53,7 +53,7 @@ export function createRandomContract(random: Random): Loan {
   });
 }
 
-export const pickEventDate = (loan: Loan, { between }: Random) =>
+const pickEventDate = (loan: Loan, { between }: Random) =>
   plusDays(loan.startDate, between(0, loan.termMonths * 28));
 
 export const EVENT_LISTS = ['changes', 'pauses', 'statements', 'prepayments', 'reviews'] as const;

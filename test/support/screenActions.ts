@@ -1,6 +1,4 @@
-import { configure, fireEvent, screen, userEvent } from '@testing-library/react-native';
-
-configure({ asyncUtilTimeout: 30_000 });
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));

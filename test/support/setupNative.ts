@@ -1,3 +1,8 @@
+import { configure } from '@testing-library/react-native';
+
+// The first render of a screen also transforms its modules.
+configure({ asyncUtilTimeout: 30_000 });
+
 jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => jest.requireActual('./fakes/aesModule'));
 jest.mock('expo-crypto/build/ExpoCrypto', () =>
   jest.requireActual('expo-crypto/build/ExpoCrypto.web'),
