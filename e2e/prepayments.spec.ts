@@ -161,3 +161,11 @@ test('"Which loan first?" ranks the open loans', async ({ page }) => {
     /^Car/,
   ]);
 });
+
+test('Loan detail shows the months saved by a recorded prepayment', async ({ page }) => {
+  const prepayment = { ...PREPAYMENT, id: 'first', date: '2026-01-15', mode: 'term' };
+  const loan = { ...LOAN, prepayments: [prepayment] };
+  const expected = 300 - buildReferenceSchedule(loan).rows.length;
+  await openLoan(page, loan);
+  await expectStat(page, 'Months saved so far', String(expected));
+});

@@ -1,31 +1,48 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import type { LoanProps } from '@/features/navigation/loanRoute';
 import { aprcOf, totalCostOf } from '@/shared/domain/cost';
 import { scheduleOf } from '@/shared/domain/engine/scheduleOf';
+import type { Loan } from '@/shared/domain/loan';
 import { savedSoFar } from '@/shared/domain/prepay/savedSoFar';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
 import { Card, Columns, Note } from '@/shared/ui/layout';
 import { Divider } from '@/shared/ui/List';
 import { NO_VALUE, Stat } from '@/shared/ui/Stat';
 
+function PrepaymentSavings({ loan }: LoanProps) {
+  const { t, format } = useWording();
+  // savedSoFar builds two schedules per prepayment, so it runs after the first paint.
+  const deferredLoan = useDeferredValue<Loan | null>(loan, null);
+  const savings = useMemo(() => deferredLoan && savedSoFar(deferredLoan), [deferredLoan]);
+  return (
+    <Columns>
+      <Stat
+        variant="heading"
+        color="saving"
+        label={t('loan.interestSavedSoFar')}
+        value={savings ? format.money(savings.interest) : NO_VALUE}
+      />
+      <Stat
+        variant="heading"
+        color="saving"
+        label={t('loan.monthsSavedSoFar')}
+        value={savings ? String(savings.months) : NO_VALUE}
+      />
+    </Columns>
+  );
+}
+
 export function CostCard({ loan }: LoanProps) {
   const { t, format } = useWording();
   const { rows, prepayments } = scheduleOf(loan);
-  const { aprc, saved } = useMemo(() => ({ aprc: aprcOf(loan), saved: savedSoFar(loan) }), [loan]);
-  const last = rows.at(-1);
-  const saving = { variant: 'heading', color: 'saving' } as const;
+  const aprc = useMemo(() => aprcOf(loan), [loan]);
+  const lastRow = rows.at(-1);
+
   return (
     <Card>
       {prepayments.length > 0 && (
         <>
-          <Columns>
-            <Stat
-              {...saving}
-              label={t('loan.interestSavedSoFar')}
-              value={format.money(saved.interest)}
-            />
-            <Stat {...saving} label={t('loan.monthsSavedSoFar')} value={String(saved.months)} />
-          </Columns>
+          <PrepaymentSavings loan={loan} />
           <Divider />
         </>
       )}
@@ -43,7 +60,7 @@ export function CostCard({ loan }: LoanProps) {
       </Columns>
       <Note>
         {t('loan.costNote')}
-        {last?.estimated && ` ${t('loan.assumes', { rate: format.rate(last.rate) })}`}
+        {lastRow?.estimated && ` ${t('loan.assumes', { rate: format.rate(lastRow.rate) })}`}
       </Note>
     </Card>
   );
