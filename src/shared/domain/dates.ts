@@ -25,10 +25,11 @@ export function dayOf(instant: Date | number): Day {
 export const monthOf = (day: Day): Month => day.slice(0, 7);
 export const yearOf = (day: Day | Month): number => Number(day.slice(0, 4));
 
-export const partsOf = memo((day: Day) => ({
-  month: (yearOf(day) - ORIGIN.getFullYear()) * 12 + Number(day.slice(5, 7)) - 1,
-  dayOfMonth: Number(day.slice(8)),
-}));
+export const partsOf = memo((day: Day) => {
+  const month = (yearOf(day) - ORIGIN.getFullYear()) * 12 + Number(day.slice(5, 7)) - 1;
+  const dayOfMonth = Number(day.slice(8));
+  return { month, dayOfMonth, serial360: month * 30 + Math.min(dayOfMonth, 30) };
+});
 
 /** That day at a local hour. */
 export function instantOf(day: Day, hour = 12): Date {
@@ -102,11 +103,7 @@ export function daysBetween(from: Day, to: Day): number {
 
 /** 30E/360: every month has 30 days, and a 31st counts as the 30th. */
 export function days360Between(from: Day, to: Day): number {
-  const start = partsOf(from);
-  const end = partsOf(to);
-  return (
-    (end.month - start.month) * 30 + Math.min(end.dayOfMonth, 30) - Math.min(start.dayOfMonth, 30)
-  );
+  return partsOf(to).serial360 - partsOf(from).serial360;
 }
 
 export function byDate(a: { date: Day }, b: { date: Day }): number {

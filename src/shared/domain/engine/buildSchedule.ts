@@ -35,10 +35,19 @@ function advance(ledger: Ledger, through: number, reviewed: number): void {
   if (ledger.paid < through) payThrough(ledger, through);
 }
 
+// Without a JIT, an object and an indexed loop are measurably faster than a Map and an iterator.
+function indexReviewsByDate(reviews: readonly Review[]): Record<Day, Review> {
+  const reviewsByDate: Record<Day, Review> = Object.create(null);
+  for (let index = 0; index < reviews.length; index++) {
+    const review = reviews[index]!;
+    reviewsByDate[review.date] = review;
+  }
+  return reviewsByDate;
+}
+
 function openLedger(loan: LoanFacts): Ledger {
   const { dayCount } = loan;
-  const reviewsByDate: Record<Day, Review> = Object.create(null);
-  loan.reviews.forEach((review) => (reviewsByDate[review.date] = review));
+
   return {
     loan,
     schedule: {
@@ -68,6 +77,6 @@ function openLedger(loan: LoanFacts): Ledger {
     pausedThrough: 0,
     nextReview: NEVER,
     cursor: null,
-    reviewsByDate,
+    reviewsByDate: indexReviewsByDate(loan.reviews),
   };
 }
