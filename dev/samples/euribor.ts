@@ -1,4 +1,4 @@
-import { type Day, type Month, monthAt, partsOf } from '@/shared/domain/dates';
+import { type Day, type Month, monthAt, parseDayParts } from '@/shared/domain/dates';
 import type { Rate } from '@/shared/domain/money';
 import type { Tenor } from '@/shared/domain/terms';
 
@@ -21,10 +21,10 @@ const TURNING_POINTS: [Month, number][] = [
 
 function sampleSeries(today: Day, offset: number): Record<Month, Rate> {
   const series: Record<Month, Rate> = {};
-  const thisMonth = partsOf(today).month;
+  const thisMonth = parseDayParts(today).month;
   TURNING_POINTS.slice(1).forEach(([endMonth, endValue], position) => {
     const [startMonth, startValue] = TURNING_POINTS[position]!;
-    const [start, end] = [partsOf(startMonth).month, partsOf(endMonth).month];
+    const [start, end] = [parseDayParts(startMonth).month, parseDayParts(endMonth).month];
     for (let month = start; month < Math.min(end, thisMonth); month++) {
       const trend = startValue + ((endValue - startValue) * (month - start)) / (end - start);
       series[monthAt(month).name] =

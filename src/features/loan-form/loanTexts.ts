@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Day, dayIn, partsOf, plusDays, plusMonths } from '@/shared/domain/dates';
+import { type Day, dayIn, parseDayParts, plusDays, plusMonths } from '@/shared/domain/dates';
 import { LIMITS } from '@/shared/domain/limits';
 import { upsert } from '@/shared/domain/lists';
 import { DAY_COUNTS, type Loan, LOAN_DEFAULTS, LOAN_KINDS } from '@/shared/domain/loan';
@@ -11,7 +11,7 @@ import { termsSchema, textsOfTerms } from './termsTexts';
 export const OPENING_STATEMENT = 'opening';
 
 export const paymentDayFor = (start: Day) =>
-  Math.min(partsOf(start).dayOfMonth, LIMITS.paymentDay.max);
+  Math.min(parseDayParts(start).dayOfMonth, LIMITS.paymentDay.max);
 
 export function textsOfLoan(loan: Loan | undefined, today: Day, format: Formats) {
   const opening = loan?.statements.find(({ id }) => id === OPENING_STATEMENT);
@@ -37,7 +37,7 @@ export function textsOfLoan(loan: Loan | undefined, today: Day, format: Formats)
 export type LoanTexts = ReturnType<typeof textsOfLoan>;
 
 function lastDueDateBy(day: Day, paymentDay: number): Day {
-  const { month, dayOfMonth } = partsOf(day);
+  const { month, dayOfMonth } = parseDayParts(day);
   return dayIn(dayOfMonth < paymentDay ? month - 1 : month, paymentDay);
 }
 
@@ -68,7 +68,7 @@ export function loanFormSchema(
 
   const firstDueRule = rules
     .day(start ? { min: plusDays(start, 1), max: plusMonths(start, 12) } : undefined)
-    .refine((day) => partsOf(day).dayOfMonth === paymentDay, notOnPaymentDay);
+    .refine((day) => parseDayParts(day).dayOfMonth === paymentDay, notOnPaymentDay);
 
   const fields = z.object({
     name: rules.name(),

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { LoanProps } from '@/features/navigation/loanRoute';
-import { monthAt, type MonthNumber, partsOf } from '@/shared/domain/dates';
+import { monthAt, type MonthNumber, parseDayParts } from '@/shared/domain/dates';
 import { baseMonthOf } from '@/shared/domain/engine/periods';
 import { scheduleOf } from '@/shared/domain/engine/scheduleOf';
 import { totalsByYear } from '@/shared/domain/years';
@@ -12,14 +12,14 @@ import { balanceLine } from './balanceLine';
 
 export function BalanceOverTime({ loan }: LoanProps) {
   const { t, format } = useWording();
-  const thisMonth = partsOf(useToday()).month;
+  const thisMonth = parseDayParts(useToday()).month;
   const { rows, endDate } = scheduleOf(loan);
   const points = useMemo(() => balanceLine(loan), [loan]);
   const [past, future] = splitAt(points, thisMonth);
   const bars = useMemo(
     () =>
       totalsByYear(loan).map(({ year, principal, interest }): ChartBar => {
-        const from = partsOf(`${year}-01-01`).month;
+        const from = parseDayParts(`${year}-01-01`).month;
         const parts = [
           { value: Math.max(principal, 0), color: 'primary' },
           { value: Math.max(interest, 0), color: 'interestFill' },

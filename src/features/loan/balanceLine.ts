@@ -1,4 +1,4 @@
-import { type MonthNumber, partsOf } from '@/shared/domain/dates';
+import { type MonthNumber, parseDayParts } from '@/shared/domain/dates';
 import { baseMonthOf } from '@/shared/domain/engine/periods';
 import { scheduleOf } from '@/shared/domain/engine/scheduleOf';
 import type { LoanFacts } from '@/shared/domain/loan';
@@ -10,7 +10,7 @@ export function balanceLine(loan: LoanFacts): Point[] {
   const { rows, prepayments, adjustments, endDate } = scheduleOf(loan);
   const extra = new Map<MonthNumber, Cents>();
   const add = (date: string, amount: Cents) => {
-    const { month } = partsOf(date);
+    const { month } = parseDayParts(date);
     extra.set(month, (extra.get(month) ?? 0) + amount);
   };
   const sinceStart = (date: string) => (date < loan.startDate ? loan.startDate : date);
@@ -19,9 +19,9 @@ export function balanceLine(loan: LoanFacts): Point[] {
 
   const points: Point[] = [];
   const base = baseMonthOf(loan);
-  const last = partsOf(sinceStart(endDate)).month;
+  const last = parseDayParts(sinceStart(endDate)).month;
   let balance = loan.principal;
-  for (let month = partsOf(loan.startDate).month; month <= last; month++) {
+  for (let month = parseDayParts(loan.startDate).month; month <= last; month++) {
     balance += (extra.get(month) ?? 0) - (rows[month - base - 1]?.principal ?? 0);
     points.push([month, balance]);
   }

@@ -1,4 +1,10 @@
-import { type Month, monthAt, type MonthNumber, monthOf, partsOf } from '@/shared/domain/dates';
+import {
+  type Month,
+  monthAt,
+  type MonthNumber,
+  monthOf,
+  parseDayParts,
+} from '@/shared/domain/dates';
 import { baseMonthOf } from '@/shared/domain/engine/periods';
 import { scheduleOf } from '@/shared/domain/engine/scheduleOf';
 import type { LoanFacts } from '@/shared/domain/loan';
@@ -13,14 +19,17 @@ const MONTHS_EITHER_SIDE = 36;
 
 export function RateChart({ loan, averages }: { loan: LoanFacts; averages: Record<Month, Rate> }) {
   const { t, format } = useWording();
-  const thisMonth = partsOf(useToday()).month;
+  const thisMonth = parseDayParts(useToday()).month;
   const base = baseMonthOf(loan);
   const own = scheduleOf(loan)
     .rows.map((row): Point => [base + row.n, row.rate])
     .filter(([month]) => month <= Math.max(thisMonth, base) + MONTHS_EITHER_SIDE);
-  const since = Math.min(partsOf(monthOf(loan.startDate)).month, thisMonth - MONTHS_EITHER_SIDE);
+  const since = Math.min(
+    parseDayParts(monthOf(loan.startDate)).month,
+    thisMonth - MONTHS_EITHER_SIDE,
+  );
   const index = Object.entries(averages)
-    .map(([month, value]): Point => [partsOf(month).month, value])
+    .map(([month, value]): Point => [parseDayParts(month).month, value])
     .filter(([month]) => month >= since)
     .sort(([a], [b]) => a - b);
   const [past, future] = splitAt(own, thisMonth);

@@ -1,4 +1,4 @@
-import { type Day, days360Between } from './dates';
+import { type Day, countDays360 } from './dates';
 import { chargesFirstPeriodByDays, dueDateOf } from './engine/periods';
 import { scheduleOf } from './engine/scheduleOf';
 import type { Loan, LoanFacts } from './loan';
@@ -21,7 +21,7 @@ export function totalCostOf(loan: ChargedLoan): Cents {
 function cashFlowsOf(loan: ChargedLoan) {
   const { rows, prepayments, adjustments } = scheduleOf(loan);
   const monthsFrom = (n: number, day: Day) =>
-    Math.max(0, days360Between(dueDateOf(loan, n), day)) / 30;
+    Math.max(0, countDays360(dueDateOf(loan, n), day)) / 30;
   const oddDays = chargesFirstPeriodByDays(loan) ? monthsFrom(0, dueDateOf(loan, 1)) - 1 : 0;
   const timeOf = (n: number) => (n === 0 ? 0 : n + oddDays);
   const between = ({ n, date }: { n: number; date: Day }) =>

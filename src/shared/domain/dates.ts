@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { memo } from './memo';
+import { memoize } from './memoize';
 
 /** A calendar day with no time zone, `YYYY-MM-DD`. Days compare as text. */
 export type Day = string;
@@ -25,7 +25,7 @@ export function dayOf(instant: Date | number): Day {
 export const monthOf = (day: Day): Month => day.slice(0, 7);
 export const yearOf = (day: Day | Month): number => Number(day.slice(0, 4));
 
-export const partsOf = memo((day: Day) => {
+export const parseDayParts = memoize((day: Day) => {
   const month = (yearOf(day) - ORIGIN.getFullYear()) * 12 + Number(day.slice(5, 7)) - 1;
   const dayOfMonth = Number(day.slice(8));
   return { month, dayOfMonth, serial360: month * 30 + Math.min(dayOfMonth, 30) };
@@ -33,11 +33,11 @@ export const partsOf = memo((day: Day) => {
 
 /** That day at a local hour. */
 export function instantOf(day: Day, hour = 12): Date {
-  const { month, dayOfMonth } = partsOf(day);
+  const { month, dayOfMonth } = parseDayParts(day);
   return new Date(ORIGIN.getFullYear(), month, dayOfMonth, hour);
 }
 
-export const monthAt = memo((month: MonthNumber) => {
+export const monthAt = memoize((month: MonthNumber) => {
   const middle = addMonths(ORIGIN, month);
   return { name: monthOf(dayOf(middle)), daysBefore: differenceInCalendarDays(middle, ORIGIN) };
 });
@@ -66,10 +66,10 @@ function monthTable<Value>(compute: (month: MonthNumber) => Value) {
 }
 
 // date-fns is far too slow to call for every row, so the engine reads these tables.
-export const monthlyDays = memo((dayOfMonth: number) =>
+export const monthlyDays = memoize((dayOfMonth: number) =>
   monthTable((month) => dayIn(month, dayOfMonth)),
 );
-export const monthlyDaysAfter = memo((dayOfMonth: number) =>
+export const monthlyDaysAfter = memoize((dayOfMonth: number) =>
   monthTable((month) =>
     dayOfMonth < daysInMonth(month) ? dayIn(month, dayOfMonth + 1) : dayIn(month + 1, 1),
   ),
@@ -83,17 +83,17 @@ export function plusDays(day: Day, days: number): Day {
 
 /** Held to the month's end: 31 January plus one month is 28 February. */
 export function plusMonths(day: Day, months: number): Day {
-  const { month, dayOfMonth } = partsOf(day);
+  const { month, dayOfMonth } = parseDayParts(day);
   return dayIn(month + months, dayOfMonth);
 }
 
 /** Calendar months, whatever the days. */
 export function monthsBetween(from: Day | Month, to: Day | Month): number {
-  return partsOf(to).month - partsOf(from).month;
+  return parseDayParts(to).month - parseDayParts(from).month;
 }
 
 function serialOf(day: Day): number {
-  const { month, dayOfMonth } = partsOf(day);
+  const { month, dayOfMonth } = parseDayParts(day);
   return monthAt(month).daysBefore + dayOfMonth;
 }
 
@@ -102,8 +102,8 @@ export function daysBetween(from: Day, to: Day): number {
 }
 
 /** 30E/360: every month has 30 days, and a 31st counts as the 30th. */
-export function days360Between(from: Day, to: Day): number {
-  return partsOf(to).serial360 - partsOf(from).serial360;
+export function countDays360(from: Day, to: Day): number {
+  return parseDayParts(to).serial360 - parseDayParts(from).serial360;
 }
 
 export function byDate(a: { date: Day }, b: { date: Day }): number {

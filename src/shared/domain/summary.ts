@@ -1,4 +1,4 @@
-import { type Day, partsOf } from './dates';
+import { type Day, parseDayParts } from './dates';
 import { baseMonthOf, chargesFirstPeriodByDays, dueDatesThrough } from './engine/periods';
 import type { ReviewLine, Row } from './engine/schedule';
 import { scheduleOf } from './engine/scheduleOf';
@@ -108,7 +108,7 @@ export function totalsOf(loans: readonly LoanFacts[], today: Day): Totals {
   const started = loans
     .map((loan) => summarize(loan, today))
     .filter((summary) => summary.status !== 'notStarted');
-  const { month } = partsOf(today);
+  const { month } = parseDayParts(today);
   return {
     outstanding: sumOf(started, (summary) => summary.outstanding),
     dueThisMonth: sumOf(

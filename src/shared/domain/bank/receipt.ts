@@ -1,5 +1,5 @@
 import type { Day } from '../dates';
-import { installmentFor, monthlyShareOf } from '../engine/annuity';
+import { calculateInstallment, monthlyShareOf } from '../engine/annuity';
 import { dueDatesThrough } from '../engine/periods';
 import type { Row } from '../engine/schedule';
 import { scheduleOf } from '../engine/scheduleOf';
@@ -48,8 +48,8 @@ export function impliedRate(loan: Loan, receipt: Receipt): Rate | undefined {
     const share = monthlyShareOf(loan.dayCount);
     const paymentAt = (candidate: Rate) =>
       balance && remaining > 1
-        ? installmentFor(balance, candidate, share, remaining - 1)
-        : installmentFor(ownOpening, candidate, share, remaining);
+        ? calculateInstallment(balance, candidate, share, remaining - 1)
+        : calculateInstallment(ownOpening, candidate, share, remaining);
     // Several rates round to one payment; take the middle of them.
     rate =
       (lowestRateWhere((each) => paymentAt(each) >= payment) +

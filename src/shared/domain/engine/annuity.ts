@@ -34,7 +34,7 @@ function exactInstallment(balance: Cents, rate: Rate, share: MonthlyShare, count
 }
 
 /** A = B·r / (1 − (1+r)^−n), to the cent and at least one cent. */
-export function installmentFor(
+export function calculateInstallment(
   balance: Cents,
   rate: Rate,
   share: MonthlyShare,

@@ -1,4 +1,4 @@
-import { monthLengths, monthlyDays, monthlyDaysAfter, monthNames, partsOf } from '../dates';
+import { monthLengths, monthlyDays, monthlyDaysAfter, monthNames, parseDayParts } from '../dates';
 import type { Ledger } from './ledger';
 
 /** Fills the date tables as far as the last installment. Needed whenever that moves later. */
@@ -13,7 +13,7 @@ export function coverTerm(ledger: Ledger): void {
   const reviewDays =
     terms.rateType === 'mixed'
       ? monthlyDaysAfter(loan.paymentDay)
-      : monthlyDays(partsOf(terms.firstReviewDate).dayOfMonth);
+      : monthlyDays(parseDayParts(terms.firstReviewDate).dayOfMonth);
   cursor.dates = reviewDays(month, through);
   cursor.months = monthNames(month - terms.indexLagMonths, through);
 }

@@ -3,7 +3,7 @@ import type { PauseKind, Review } from '../events';
 import type { LoanFacts } from '../loan';
 import type { Cents, Rate } from '../money';
 import type { IndexedTerms } from '../terms';
-import { installmentFor, installmentsToRepay, type MonthlyShare } from './annuity';
+import { calculateInstallment, installmentsToRepay, type MonthlyShare } from './annuity';
 import type { Schedule } from './schedule';
 
 /** Where the reviews of the terms in force have got to. */
@@ -50,7 +50,7 @@ export const NEVER = 1_000_000;
 
 export function recalculatePayment(ledger: Ledger): void {
   const remaining = ledger.last - ledger.paid;
-  ledger.payment = installmentFor(ledger.balance, ledger.rate, ledger.share, remaining);
+  ledger.payment = calculateInstallment(ledger.balance, ledger.rate, ledger.share, remaining);
 }
 
 export function shortenTerm(ledger: Ledger): void {

@@ -1,11 +1,11 @@
-import { type Day, dayIn, daysBetween, type MonthNumber, partsOf } from '../dates';
+import { type Day, dayIn, daysBetween, type MonthNumber, parseDayParts } from '../dates';
 import type { LoanFacts } from '../loan';
 
 export type LoanDates = Pick<LoanFacts, 'startDate' | 'paymentDay' | 'firstDueDate'>;
 
 /** Installment `n` falls `n` months after this one. */
 export function baseMonthOf({ startDate, firstDueDate }: LoanDates): MonthNumber {
-  return firstDueDate ? partsOf(firstDueDate).month - 1 : partsOf(startDate).month;
+  return firstDueDate ? parseDayParts(firstDueDate).month - 1 : parseDayParts(startDate).month;
 }
 
 /** The due date of installment `n`; for 0, the start date. */
@@ -15,7 +15,7 @@ export function dueDateOf(loan: LoanDates, n: number): Day {
 
 /** How many due dates fall on or before a day, however long the loan runs. */
 export function dueDatesThrough(loan: LoanDates, day: Day, base = baseMonthOf(loan)): number {
-  const { month, dayOfMonth } = partsOf(day);
+  const { month, dayOfMonth } = parseDayParts(day);
   const count = month - base - (dayOfMonth < loan.paymentDay ? 1 : 0);
   return count > 0 ? count : 0;
 }
@@ -28,7 +28,7 @@ export function firstInstallmentFrom(loan: LoanDates, day: Day): number {
 
 /** The start is not exactly one month before the first due date. */
 function hasOddFirstPeriod(loan: LoanDates): boolean {
-  const { month, dayOfMonth } = partsOf(loan.startDate);
+  const { month, dayOfMonth } = parseDayParts(loan.startDate);
   return dayOfMonth !== loan.paymentDay || month !== baseMonthOf(loan);
 }
 

@@ -1,4 +1,4 @@
-import { partsOf } from '../dates';
+import { parseDayParts } from '../dates';
 import type { Rate } from '../money';
 import type { IndexedTerms, RateTerms } from '../terms';
 import { coverTerm } from './calendars';
@@ -28,7 +28,7 @@ function planReviews(ledger: Ledger, terms: IndexedTerms): void {
   let n = mixed
     ? ledger.paid + terms.fixedMonths + 1
     : firstInstallmentFrom(ledger.loan, terms.firstReviewDate);
-  let month = mixed ? ledger.baseMonth + n - 1 : partsOf(terms.firstReviewDate).month;
+  let month = mixed ? ledger.baseMonth + n - 1 : parseDayParts(terms.firstReviewDate).month;
   // New terms cannot review installments that came before them.
   for (; n <= ledger.paid; n += terms.reviewMonths) month += terms.reviewMonths;
 

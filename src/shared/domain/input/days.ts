@@ -1,4 +1,4 @@
-import { type Day, daysInMonth, partsOf } from '../dates';
+import { type Day, daysInMonth, parseDayParts } from '../dates';
 import { LIMITS } from '../limits';
 import { tidy } from './numbers';
 import { readAs, type Reading, refuse } from './reading';
@@ -26,7 +26,8 @@ export function readDay(input: string, order: DateOrder): Reading<Day> {
 
   const day = `${year}-${month.padStart(2, '0')}-${dayOfMonth.padStart(2, '0')}`;
   if (day < LIMITS.day.min || day > LIMITS.day.max) return refuse('yearOutOfRange');
-  const exists = Number(dayOfMonth) >= 1 && Number(dayOfMonth) <= daysInMonth(partsOf(day).month);
+  const exists =
+    Number(dayOfMonth) >= 1 && Number(dayOfMonth) <= daysInMonth(parseDayParts(day).month);
   return exists ? readAs(day) : refuse('noSuchDay');
 }
 

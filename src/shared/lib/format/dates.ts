@@ -4,7 +4,7 @@ import { es } from 'date-fns/locale/es';
 import { pt } from 'date-fns/locale/pt';
 import { type Day, instantOf, type Month } from '@/shared/domain/dates';
 import { type DateOrder, writeDay } from '@/shared/domain/input/days';
-import { memo } from '@/shared/domain/memo';
+import { memoize } from '@/shared/domain/memoize';
 import type { Language } from '../storage/settings';
 
 const LOCALES = { en: enUS, es, pt };
@@ -13,7 +13,7 @@ export function dateFormats(language: Language, dateOrder: DateOrder) {
   const locale = LOCALES[language];
   const of = language === 'en' ? ' ' : " 'de' ";
   const writer = (pattern: string) =>
-    memo((date: Day | Month) => format(instantOf(date.padEnd(10, '-01')), pattern, { locale }));
+    memoize((date: Day | Month) => format(instantOf(date.padEnd(10, '-01')), pattern, { locale }));
 
   return {
     dateOrder,

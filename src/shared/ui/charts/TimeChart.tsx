@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import { type MonthNumber, partsOf } from '@/shared/domain/dates';
+import { type MonthNumber, parseDayParts } from '@/shared/domain/dates';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
 import { useToday } from '@/shared/lib/state/context';
 import { Card, Inline } from '../layout';
@@ -53,7 +53,7 @@ export function TimeChart({
 }: TimeChartProps) {
   const { t } = useWording();
   const colors = useColors();
-  const thisMonth = partsOf(useToday()).month;
+  const thisMonth = parseDayParts(useToday()).month;
   const [width, setWidth] = useState(0);
   const [touchedX, setTouchedX] = useState<number>();
 
