@@ -4,7 +4,7 @@ import type { LoanProps } from '@/features/navigation/loanRoute';
 import { FetchEuriborButton } from '@/features/reviews/FetchEuriborButton';
 import { OverdueNotice } from '@/features/reviews/reviewNotices';
 import { useEuriborFetch } from '@/features/reviews/useEuriborFetch';
-import { monthsBetween } from '@/shared/domain/dates';
+import { countCalendarMonths } from '@/shared/domain/dates';
 import { dueDateOf } from '@/shared/domain/engine/periods';
 import type { ReviewLine } from '@/shared/domain/engine/schedule';
 import { averagesFor, latestKnownIndex, latestOf, tenorAt } from '@/shared/domain/euribor/forecast';
@@ -98,7 +98,7 @@ function Scenarios({ loan, line, tenor }: LoanProps & { line: ReviewLine; tenor:
   const latest = latestKnownIndex(loan, line, euribor);
   // When at most one month can be missing, there is no need for the whole history again.
   const refreshEuribor = () =>
-    fetched && monthsBetween(fetched.month, today) <= 2
+    fetched && countCalendarMonths(fetched.month, today) <= 2
       ? fetchLatest(tenor)
       : fetchHistory([tenor]);
 

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { LoanProps } from '@/features/navigation/loanRoute';
-import { daysBetween, monthsBetween } from '@/shared/domain/dates';
+import { daysBetween, countCalendarMonths } from '@/shared/domain/dates';
 import type { ReviewLine } from '@/shared/domain/engine/schedule';
 import { scheduleOf } from '@/shared/domain/engine/scheduleOf';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
@@ -33,7 +33,7 @@ function ReviewRow({ loan, line, onPress }: LoanProps & { line: ReviewLine; onPr
       ? t('reviews.needs', { month: format.monthInWords(line.indexMonth) })
       : days <= 90
         ? t('reviews.inDays', { count: days })
-        : t('reviews.inMonths', { count: monthsBetween(today, line.date) });
+        : t('reviews.inMonths', { count: countCalendarMonths(today, line.date) });
   const kept = t('reviews.kept', { rate: format.rate(line.rate) });
 
   return (

@@ -88,7 +88,7 @@ export function plusMonths(day: Day, months: number): Day {
 }
 
 /** Calendar months, whatever the days. */
-export function monthsBetween(from: Day | Month, to: Day | Month): number {
+export function countCalendarMonths(from: Day | Month, to: Day | Month): number {
   return parseDayParts(to).month - parseDayParts(from).month;
 }
 

@@ -1,4 +1,4 @@
-import { type Day, type Month, monthsBetween } from '../dates';
+import { type Day, type Month, countCalendarMonths } from '../dates';
 import type { ReviewLine } from '../engine/schedule';
 import { scheduleOf } from '../engine/scheduleOf';
 import type { Review } from '../events';
@@ -101,6 +101,6 @@ export function indexToOffer(
   const index = averages[line.indexMonth];
   if (index !== undefined) return { month: line.indexMonth, index };
   const latest = latestOf(averages);
-  const notOutYet = monthsBetween(line.indexMonth, today) <= 1;
+  const notOutYet = countCalendarMonths(line.indexMonth, today) <= 1;
   return latest && latest.month < line.indexMonth && notOutYet ? latest : undefined;
 }
