@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { type FieldValues, useWatch } from 'react-hook-form';
 import { readAmount } from '@/shared/domain/input/numbers';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
@@ -18,6 +18,12 @@ export function AmountField<Texts extends FieldValues>(props: FieldProps<Texts>)
   const shouldFormat = inputState !== 'typing' && parsed.ok && Number.isSafeInteger(parsed.value);
   const displayText = shouldFormat ? formatAmount(parsed.value) : text;
 
+  // Several change events can arrive before the next render, so `displayText` can be stale.
+  const inputText = useRef(displayText);
+  useLayoutEffect(() => {
+    inputText.current = displayText;
+  });
+
   return (
     <TextField
       {...props}
@@ -29,7 +35,8 @@ export function AmountField<Texts extends FieldValues>(props: FieldProps<Texts>)
         onFocus: () => setInputState('focused'),
         onChangeText: (nextText) => {
           const isPaste =
-            nextText.length > 1 && Math.abs(nextText.length - displayText.length) !== 1;
+            nextText.length > 1 && Math.abs(nextText.length - inputText.current.length) !== 1;
+          inputText.current = nextText;
           setInputState(isPaste ? 'focused' : 'typing');
         },
         onBlur: () => setInputState('blurred'),
