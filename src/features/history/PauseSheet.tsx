@@ -3,7 +3,7 @@ import { dueDateOf, firstInstallmentFrom } from '@/shared/domain/engine/periods'
 import { pauseProblem, periodStartDaysOf } from '@/shared/domain/eventChecks';
 import { type Pause, PAUSE_KINDS } from '@/shared/domain/events';
 import { LIMITS } from '@/shared/domain/limits';
-import { upsert, withoutId } from '@/shared/domain/lists';
+import { upsert } from '@/shared/domain/lists';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
 import { optionsOf } from '@/shared/ui/Choice';
 import { textOf } from '@/shared/ui/form/fieldRules';
@@ -11,13 +11,19 @@ import { DateField, MonthsField, SegmentedField, SwitchField } from '@/shared/ui
 import { FormSheet } from '@/shared/ui/form/FormSheet';
 import { useSchemaForm } from '@/shared/ui/form/useSchemaForm';
 import { FieldPair, Note } from '@/shared/ui/layout';
-import { DeleteEventButton, type EventSheetProps, useEventId, useSaveEdited } from './eventEditing';
+import {
+  DeleteEventButton,
+  type EventSheetProps,
+  useEventId,
+  useLoanWithoutEvent,
+  useSaveEdited,
+} from './eventEditing';
 
 export function PauseSheet({ loan, event, onClose }: EventSheetProps<Pause>) {
   const { t, format } = useWording();
   const saveEdited = useSaveEdited(loan);
   const id = useEventId(event);
-  const days = periodStartDaysOf({ ...loan, pauses: withoutId(loan.pauses, id) });
+  const days = periodStartDaysOf(useLoanWithoutEvent(loan, 'pauses', id));
 
   const form = useSchemaForm(
     {

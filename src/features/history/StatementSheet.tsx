@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { leavesBalloon, pastDaysOf } from '@/shared/domain/eventChecks';
 import type { Statement } from '@/shared/domain/events';
 import { LIMITS } from '@/shared/domain/limits';
-import { upsert, withoutId } from '@/shared/domain/lists';
+import { upsert } from '@/shared/domain/lists';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
 import { useToday } from '@/shared/lib/state/context';
 import { AmountField } from '@/shared/ui/form/AmountField';
@@ -11,13 +11,19 @@ import { DateField, MonthsField, RateField } from '@/shared/ui/form/fields';
 import { FormSheet } from '@/shared/ui/form/FormSheet';
 import { useSchemaForm } from '@/shared/ui/form/useSchemaForm';
 import { FieldPair, Note } from '@/shared/ui/layout';
-import { DeleteEventButton, type EventSheetProps, useEventId, useSaveEdited } from './eventEditing';
+import {
+  DeleteEventButton,
+  type EventSheetProps,
+  useEventId,
+  useLoanWithoutEvent,
+  useSaveEdited,
+} from './eventEditing';
 
 export function StatementSheet({ loan, event, onClose }: EventSheetProps<Partial<Statement>>) {
   const { t, format } = useWording();
   const saveEdited = useSaveEdited(loan);
   const id = useEventId(event);
-  const days = pastDaysOf({ ...loan, statements: withoutId(loan.statements, id) }, useToday());
+  const days = pastDaysOf(useLoanWithoutEvent(loan, 'statements', id), useToday());
 
   const form = useSchemaForm(
     {

@@ -5,7 +5,7 @@ import { dueDateOf, firstInstallmentFrom } from '@/shared/domain/engine/periods'
 import { scheduleOf } from '@/shared/domain/engine/scheduleOf';
 import { periodStartDaysOf } from '@/shared/domain/eventChecks';
 import type { TermsChange } from '@/shared/domain/events';
-import { upsert, withoutId } from '@/shared/domain/lists';
+import { upsert } from '@/shared/domain/lists';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
 import { useToday } from '@/shared/lib/state/context';
 import { Disclosure } from '@/shared/ui/Disclosure';
@@ -14,14 +14,20 @@ import { DateField, MonthsField } from '@/shared/ui/form/fields';
 import { FormSheet } from '@/shared/ui/form/FormSheet';
 import { useSchemaForm } from '@/shared/ui/form/useSchemaForm';
 import { FieldPair, Note } from '@/shared/ui/layout';
-import { DeleteEventButton, type EventSheetProps, useEventId, useSaveEdited } from './eventEditing';
+import {
+  DeleteEventButton,
+  type EventSheetProps,
+  useEventId,
+  useLoanWithoutEvent,
+  useSaveEdited,
+} from './eventEditing';
 
 export function TermsChangeSheet({ loan, event, onClose }: EventSheetProps<TermsChange>) {
   const { t, format } = useWording();
   const today = useToday();
   const saveEdited = useSaveEdited(loan);
   const id = useEventId(event);
-  const unchanged = { ...loan, changes: withoutId(loan.changes, id) };
+  const unchanged = useLoanWithoutEvent(loan, 'changes', id);
   const days = periodStartDaysOf(unchanged);
   const initialDate = event?.date ?? today;
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useVetEdit } from '@/features/loan-form/useVetEdit';
 import type { LoanProps } from '@/features/navigation/loanRoute';
 import { withoutId } from '@/shared/domain/lists';
@@ -19,6 +19,14 @@ export interface EventSheetProps<Event> extends LoanProps {
 
 export function useEventId(event: { id?: string } | undefined): string {
   return useState(() => event?.id ?? randomUUID())[0];
+}
+
+/** Memoized, because `scheduleOf` caches by identity and would rebuild on every render. */
+export function useLoanWithoutEvent(loan: Loan, list: EventList, id: string): Loan {
+  return useMemo(
+    () => ({ ...loan, [list]: withoutId<{ id: string }>(loan[list], id) }),
+    [loan, list, id],
+  );
 }
 
 /** Saves a change to a loan's events, asking first if it affects any of the others. */

@@ -1,10 +1,15 @@
 import { z } from 'zod';
-import { DeleteEventButton, useEventId, useSaveEdited } from '@/features/history/eventEditing';
+import {
+  DeleteEventButton,
+  useEventId,
+  useLoanWithoutEvent,
+  useSaveEdited,
+} from '@/features/history/eventEditing';
 import type { LoanProps } from '@/features/navigation/loanRoute';
 import { pastDaysOf } from '@/shared/domain/eventChecks';
 import { type Prepayment, PREPAYMENT_MODES } from '@/shared/domain/events';
 import { LIMITS } from '@/shared/domain/limits';
-import { upsert, withoutId } from '@/shared/domain/lists';
+import { upsert } from '@/shared/domain/lists';
 import type { Loan } from '@/shared/domain/loan';
 import { mostPrepayable } from '@/shared/domain/prepay/payoff';
 import { isInsidePause } from '@/shared/domain/prepay/simulate';
@@ -42,7 +47,7 @@ export function PrepaymentSheet({ loan, event, onClose, onRecorded }: Prepayment
   const today = useToday();
   const record = useRecordPrepayments(loan);
   const id = useEventId(event);
-  const others = { ...loan, prepayments: withoutId(loan.prepayments, id) };
+  const others = useLoanWithoutEvent(loan, 'prepayments', id);
   const days = pastDaysOf(others, today);
 
   const form = useSchemaForm(
