@@ -8,6 +8,7 @@ import { scheduleOf } from '@/shared/domain/engine/scheduleOf';
 import { LIMITS } from '@/shared/domain/limits';
 import { summarize } from '@/shared/domain/summary';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
+import { isJsonEqual } from '@/shared/lib/isJsonEqual';
 import { useToday } from '@/shared/lib/state/context';
 import { putLoan } from '@/shared/lib/state/edits';
 import { Button } from '@/shared/ui/Button';
@@ -59,8 +60,7 @@ export function CheckScreen({ loan }: LoanProps) {
   );
   const { control } = form;
   const run = () => form.submit(check);
-  const isCurrent =
-    finding?.loan === loan && JSON.stringify(finding.receipt) === JSON.stringify(form.parsed);
+  const isCurrent = finding?.loan === loan && isJsonEqual(finding.receipt, form.parsed);
 
   const apply = async ({ causes, loan: corrected }: Explanation, { receipt }: Finding) => {
     const body = [

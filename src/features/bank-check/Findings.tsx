@@ -6,7 +6,7 @@ import { impliedRate, rowFor, statementFrom } from '@/shared/domain/bank/receipt
 import { scheduleOf } from '@/shared/domain/engine/scheduleOf';
 import { tenorsToFetch } from '@/shared/domain/euribor/fill';
 import type { Loan } from '@/shared/domain/loan';
-import { summarize } from '@/shared/domain/summary';
+import { hasFetchedReviews, summarize } from '@/shared/domain/summary';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
 import { useEuribor, useToday } from '@/shared/lib/state/context';
 import { Button } from '@/shared/ui/Button';
@@ -107,7 +107,7 @@ export function Findings({
           )}
           <Note>{t('check.noneBody')}</Note>
           <Button label={t('check.takeFigures')} onPress={() => setTaking(true)} />
-          {lacking.length > 0 && loan.reviews.some(({ kind }) => kind === 'fetched') && (
+          {lacking.length > 0 && hasFetchedReviews(loan) && (
             <Button
               variant="quiet"
               icon="download"

@@ -4,7 +4,7 @@ import type { Day } from '@/shared/domain/dates';
 import { dueDateOf } from '@/shared/domain/engine/periods';
 import { scheduleOf } from '@/shared/domain/engine/scheduleOf';
 import type { Loan } from '@/shared/domain/loan';
-import { summarize, termsAt } from '@/shared/domain/summary';
+import { hasFetchedReviews, summarize, termsAt } from '@/shared/domain/summary';
 import { totalsByYear } from '@/shared/domain/years';
 import { describeTerms } from '@/shared/lib/format/loanWords';
 import type { Wording } from '@/shared/lib/i18n/wording';
@@ -83,9 +83,7 @@ export function reportHtml(
       summarySection(loan, today, wording),
       {
         title: t('reviews.title'),
-        note: loan.reviews.some(({ kind }) => kind === 'fetched')
-          ? t('reviews.credit', { source })
-          : undefined,
+        note: hasFetchedReviews(loan) ? t('reviews.credit', { source }) : undefined,
         head: [t('common.date'), t('loan.rate'), t('loan.payment'), t('export.note')],
         rows: reviews
           .filter((line) => line.date <= today || line.status !== 'pending')

@@ -7,6 +7,7 @@ import { useEuriborFetch } from '@/features/reviews/useEuriborFetch';
 import { byDate } from '@/shared/domain/dates';
 import { scheduleOf } from '@/shared/domain/engine/scheduleOf';
 import { type HistoryEntry, historyOf } from '@/shared/domain/history';
+import { hasFetchedReviews } from '@/shared/domain/summary';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
 import { useToday } from '@/shared/lib/state/context';
 import { Button, RoundButton } from '@/shared/ui/Button';
@@ -118,9 +119,7 @@ export function HistoryScreen({ loan }: LoanProps) {
               onPress={() => open(entry)}
             />
           )}
-          footer={
-            loan.reviews.some(({ kind }) => kind === 'fetched') ? <Note>{credit}</Note> : undefined
-          }
+          footer={hasFetchedReviews(loan) ? <Note>{credit}</Note> : undefined}
         />
       )}
       {opened === 'add' && (

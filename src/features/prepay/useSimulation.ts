@@ -3,14 +3,13 @@ import type { Loan } from '@/shared/domain/loan';
 import { compareModes } from '@/shared/domain/prepay/simulate';
 import type { Plan, Simulation } from '@/shared/domain/prepay/simulation';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
+import { isJsonEqual } from '@/shared/lib/isJsonEqual';
 import { useToday } from '@/shared/lib/state/context';
 import { editLoan } from '@/shared/lib/state/edits';
 import { useSchemaForm } from '@/shared/ui/form/useSchemaForm';
 import { useSave } from '@/shared/ui/useSave';
 import { useStableValue } from '@/shared/ui/useStableValue';
 import { feeRule, planSchema, textsOfPlan } from './planTexts';
-
-const same = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
 
 /** The Simulate screen's form and figures, typed afresh or reopened from a saved simulation. */
 export function useSimulation(loan: Loan) {
@@ -26,10 +25,11 @@ export function useSimulation(loan: Loan) {
   const candidate = loan.simulations.find(({ id }) => id === openedId);
   // Its saved figures stand until something other than the mode is changed.
   const opened =
-    candidate && same({ ...form.texts, mode: candidate.plan.mode }, textsOf(candidate.plan))
+    candidate && isJsonEqual({ ...form.texts, mode: candidate.plan.mode }, textsOf(candidate.plan))
       ? candidate
       : undefined;
-  const outdated = opened && !same(opened.comparison, fresh?.comparison) ? opened : undefined;
+  const outdated =
+    opened && !isJsonEqual(opened.comparison, fresh?.comparison) ? opened : undefined;
 
   const rememberFee = useEffectEvent(() => {
     const prepaymentFeeRate = feeRule(form.rules).safeParse(form.texts.feeRate).data;

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { fitToCapacity, planReminders, type Reminder } from '@/shared/domain/reminders';
 import type { Wording } from '@/shared/lib/i18n/wording';
+import { isJsonEqual } from '@/shared/lib/isJsonEqual';
 import { createQueue, ignore, nextTurn } from '@/shared/lib/queue';
 import type {
   NotificationPermission,
@@ -85,7 +86,7 @@ export function createReminderSync(
       ),
     );
     await store.update((latest) => {
-      const unchanged = JSON.stringify(latest.notifications) === JSON.stringify(scheduled);
+      const unchanged = isJsonEqual(latest.notifications, scheduled);
       return unchanged || latest.loans !== records.loans
         ? latest
         : { ...latest, notifications: scheduled };

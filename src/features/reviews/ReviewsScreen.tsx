@@ -4,6 +4,7 @@ import type { LoanProps } from '@/features/navigation/loanRoute';
 import { daysBetween, countCalendarMonths } from '@/shared/domain/dates';
 import type { ReviewLine } from '@/shared/domain/engine/schedule';
 import { scheduleOf } from '@/shared/domain/engine/scheduleOf';
+import { hasFetchedReviews } from '@/shared/domain/summary';
 import { useWording } from '@/shared/lib/i18n/WordingProvider';
 import { useToday } from '@/shared/lib/state/context';
 import { GroupedList } from '@/shared/ui/GroupedList';
@@ -81,9 +82,7 @@ export function ReviewsScreen({ loan }: LoanProps) {
         renderRow={(line) => (
           <ReviewRow loan={loan} line={line} onPress={() => setOpenDate(line.date)} />
         )}
-        footer={
-          loan.reviews.some(({ kind }) => kind === 'fetched') ? <Note>{credit}</Note> : undefined
-        }
+        footer={hasFetchedReviews(loan) ? <Note>{credit}</Note> : undefined}
       />
       {opened && <ReviewSheet loan={loan} line={opened} onClose={() => setOpenDate(undefined)} />}
     </Page>

@@ -60,6 +60,10 @@ export function overdueReviews(loan: LoanFacts, today: Day): ReviewLine[] {
   );
 }
 
+export function hasFetchedReviews(loan: LoanFacts): boolean {
+  return loan.reviews.some(({ kind }) => kind === 'fetched');
+}
+
 export function nextReview(loan: LoanFacts, today: Day): ReviewLine | undefined {
   return scheduleOf(loan).reviews.find(({ date }) => date > today);
 }

@@ -9,7 +9,6 @@ const TONES = {
   info: ['primary', 'tint', 'info'],
   saving: ['saving', 'savingSurface', 'checked'],
   attention: ['attention', 'attentionSurface', 'warning'],
-  error: ['error', 'errorSurface', 'warning'],
 } satisfies Record<string, [ink: ColorName, ground: ColorName, icon: GlyphName]>;
 
 interface NoticeProps {
@@ -54,7 +53,7 @@ export function Notice({ tone, icon, title, body, actions, onPress }: NoticeProp
     );
   }
   return (
-    <View role={tone === 'error' ? 'alert' : undefined} style={frame}>
+    <View style={frame}>
       {message}
       {actions && (
         <View style={styles.actions}>

@@ -1,4 +1,5 @@
 import { type Loan, loanSchema } from '../loan';
+import { sumOf } from '../money';
 import { type Cause, type Inquiry, listedCauses, suppose, suspectTerms } from './causes';
 import { impliedRate, matchesButForPayment, reproduces, rowFor } from './receipt';
 import { solveRate, toContractStep } from './solveRate';
@@ -22,8 +23,8 @@ const UNLIKELINESS: Record<Cause['kind'], number> = {
   charge: 18,
 };
 
-const weightOf = ({ causes }: Explanation) =>
-  causes.reduce((weight, { kind }) => weight + UNLIKELINESS[kind], 0);
+const calculateWeight = ({ causes }: Explanation) =>
+  sumOf(causes, ({ kind }) => UNLIKELINESS[kind]);
 
 function extend(base: Explanation, cause: Cause, inquiry: Inquiry): Explanation | undefined {
   if (base.causes.some(({ kind }) => kind === cause.kind)) return undefined;
@@ -101,5 +102,5 @@ export function* explainReceipt(inquiry: Inquiry): Generator<number, Explanation
     fits(withSolved(single, 'minRate', inquiry));
     yield 0.2 + (0.8 * (position + 1)) / unfitting.length;
   }
-  return [...found.values()].sort((a, b) => weightOf(a) - weightOf(b));
+  return [...found.values()].sort((a, b) => calculateWeight(a) - calculateWeight(b));
 }

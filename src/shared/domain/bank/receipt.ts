@@ -1,3 +1,4 @@
+import { findLowestInteger } from '../binarySearch';
 import type { Day } from '../dates';
 import { calculateInstallment, monthlyShareOf } from '../engine/annuity';
 import { dueDatesThrough } from '../engine/periods';
@@ -52,8 +53,8 @@ export function impliedRate(loan: Loan, receipt: Receipt): Rate | undefined {
         : calculateInstallment(ownOpening, candidate, share, remaining);
     // Several rates round to one payment; take the middle of them.
     rate =
-      (lowestRateWhere((each) => paymentAt(each) >= payment) +
-        lowestRateWhere((each) => paymentAt(each) > payment)) /
+      (findLowestRate((each) => paymentAt(each) >= payment) +
+        findLowestRate((each) => paymentAt(each) > payment)) /
       2;
   } else {
     const opening = balance === undefined ? ownOpening : balance + payment - interest;
@@ -71,15 +72,8 @@ function installmentOn(loan: Loan, receipt: Receipt): Cents {
   return receipt.payment - (includesCharge ? loan.monthlyCharge : 0);
 }
 
-function lowestRateWhere(holds: (rate: Rate) => boolean): Rate {
-  let below = 2 * LIMITS.rate.min;
-  let above = 2 * LIMITS.rate.max;
-  while (above - below > 1) {
-    const middle = Math.floor((below + above) / 2);
-    if (holds(middle)) above = middle;
-    else below = middle;
-  }
-  return above;
+function findLowestRate(predicate: (rate: Rate) => boolean): Rate {
+  return findLowestInteger(2 * LIMITS.rate.min, 2 * LIMITS.rate.max, predicate);
 }
 
 /** A receipt's figures as a statement, for the borrower to check and complete. */

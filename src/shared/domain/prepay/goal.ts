@@ -1,3 +1,4 @@
+import { findLowestInteger } from '../binarySearch';
 import type { Day } from '../dates';
 import { scheduleOf } from '../engine/scheduleOf';
 import type { LoanFacts } from '../loan';
@@ -25,13 +26,7 @@ export function amountForGoal(
   if (isMet(scheduleOf(loan).endDate, current?.payment ?? 0)) return 'alreadyMet';
   if (goal.mode === 'term' && isInsidePause(loan, plan.date)) return 'outOfReach';
 
-  let tooLittle = 0;
-  let enough = balanceOn(loan, plan.date) - 1;
-  if (enough < 1 || !meets(enough)) return 'outOfReach';
-  while (enough - tooLittle > 1) {
-    const middle = Math.floor((tooLittle + enough) / 2);
-    if (meets(middle)) enough = middle;
-    else tooLittle = middle;
-  }
-  return enough;
+  const maxAmount = balanceOn(loan, plan.date) - 1;
+  if (maxAmount < 1 || !meets(maxAmount)) return 'outOfReach';
+  return findLowestInteger(0, maxAmount, meets);
 }

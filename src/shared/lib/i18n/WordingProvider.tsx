@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createFormats } from '../format/formats';
+import { isJsonEqual } from '../isJsonEqual';
 import { requiredContext, useServices, useSettings } from '../state/context';
 import { i18n, localeOf, type Wording } from './wording';
 
@@ -15,7 +16,7 @@ function useRegion() {
     () =>
       services.presence.subscribe(() => {
         const latest = services.region();
-        setRegion((known) => (JSON.stringify(known) === JSON.stringify(latest) ? known : latest));
+        setRegion((known) => (isJsonEqual(known, latest) ? known : latest));
       }),
     [services],
   );

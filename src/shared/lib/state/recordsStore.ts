@@ -89,7 +89,7 @@ export function createRecordsStore({
     /** Resolves once the edit is saved. If it rejects, nothing has changed. */
     update: (edit: Edit) => enqueue(() => write(edit, false)),
     /** Like `update`, but also over data that did not open. Only with the user's consent. */
-    overwrite: (edit: Edit = (records) => records) => enqueue(() => write(edit, true)),
+    overwrite: (edit: Edit) => enqueue(() => write(edit, true)),
     erase: () => enqueue(erase),
   };
 }
