@@ -25,6 +25,8 @@ async function readAllFigures(page) {
   for (const { id } of SAMPLE_RECORDS.loans) {
     await page.goto(`/loan/${id}`);
     await expect(getText(page, 'APRC')).toBeVisible();
+    // The savings are computed after the first paint, and show a dash until then.
+    await expect(page.getByRole('group', { name: /: –$/ })).toHaveCount(0);
     figures.push(await page.getByRole('group').allTextContents());
     await clickButton(page, 'Schedule');
     figures.push(await exportCsv(page));

@@ -5,7 +5,7 @@ import {
   openApp,
   openTab,
   readPhoneState,
-  scrollToInstallment,
+  scrollToFirstInstallment,
   selectRadio,
   TODAY,
 } from './support/actions';
@@ -32,7 +32,7 @@ test('check 2: 100,000 at 3% over 300 months pays 474.21', async ({ page }) => {
   await expectStat(page, 'Current payment', '€474.21');
 
   await clickButton(page, 'Schedule');
-  await scrollToInstallment(page, 1, 'up');
+  await scrollToFirstInstallment(page);
   await expect(getInstallment(page, 1)).toHaveAccessibleName(/Principal 224\.21, Interest 250\.00/);
 });
 

@@ -48,11 +48,11 @@ export async function readPhoneState(page: Page): Promise<PhoneState> {
   return JSON.parse(await page.evaluate((key) => localStorage.getItem(key), PHONE_STORAGE_KEY));
 }
 
-export async function scrollToInstallment(page: Page, number: number, direction: 'up' | 'down') {
+export async function scrollToFirstInstallment(page: Page) {
   await page.mouse.move(160, 400);
   await expect(async () => {
-    await page.mouse.wheel(0, direction === 'down' ? 30_000 : -30_000);
-    await expect(getInstallment(page, number)).toBeInViewport({ timeout: 1000 });
+    await page.mouse.wheel(0, -30_000);
+    await expect(getInstallment(page, 1)).toBeInViewport({ timeout: 1000 });
   }).toPass();
 }
 

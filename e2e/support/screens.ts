@@ -1,12 +1,14 @@
 import type { Page } from '@playwright/test';
 import type en from '@/shared/lib/i18n/en.json';
 import { encryptBackup, serializeBackup, TEST_RECOVERY_CODE } from '../../dev/samples/backup';
-import { extremeLoan } from '../../dev/samples/loans';
-import { TEST_LOCK } from '../../dev/samples/lock';
+import { extremeLoan, mixedTerms } from '../../dev/samples/loans';
+import { TEST_LOCK, TEST_PASSCODE } from '../../dev/samples/lock';
 import type { BrowserSeed } from '../../dev/seedBrowser';
 import {
   clickButton,
+  enterPasscode,
   fillFields,
+  openTab,
   pickFile,
   SAMPLE_RECORDS,
   selectRadio,
@@ -31,6 +33,17 @@ const OVERDUE_SEED = { records: { loans: [{ ...flat, reviews: [] }], euribor } }
 const LARGEST_SEED = { records: { loans: [extremeLoan(TODAY)], euribor } };
 const LOCKED_SEED = { records: { ...SAMPLE_RECORDS, lock: TEST_LOCK } };
 const REMINDER_RECORDS = { loans: [{ ...flat, remindersOn: true }], euribor };
+const LOAN_WITH_EVENTS = {
+  ...flat,
+  prepayments: [
+    { id: 'prepayment', date: '2026-08-10', amount: 500_000, mode: 'term', feeRate: 0 },
+  ],
+  statements: [{ id: 'statement', date: '2026-08-15', balance: 8_500_000 }],
+  changes: [{ id: 'change', date: '2026-09-05', terms: mixedTerms() }],
+  pauses: [
+    { id: 'pause', date: '2026-10-05', kind: 'interestOnly', months: 2, extendsTerm: false },
+  ],
+};
 const BACKUP_FILE = encryptBackup(serializeBackup(SAMPLE_RECORDS.loans));
 
 const enterAmount: Step = (page, strings) => fillFields(page, { [strings.common.amount]: '10000' });
@@ -75,7 +88,25 @@ export const SCREENS: Screen[] = [
       (page, strings) => getText(page, strings.form.byDaysHint).scrollIntoViewIfNeeded(),
     ],
   },
+  {
+    name: 'form-statement',
+    path: '/new',
+    steps: [
+      (page, strings) => clickButton(page, strings.form.useStatement),
+      (page, strings) => getText(page, strings.form.fromStatementNote).scrollIntoViewIfNeeded(),
+    ],
+  },
+  {
+    name: 'form-effects',
+    path: '/loan/flat/edit',
+    steps: [(page, strings) => fillFields(page, { [strings.form.spread]: '1' }), clickSave],
+  },
   { name: 'schedule', path: '/loan/flat/schedule' },
+  {
+    name: 'schedule-events',
+    path: '/loan/flat/schedule',
+    seed: { records: { loans: [LOAN_WITH_EVENTS] } },
+  },
   { name: 'schedule-largest', path: '/loan/largest/schedule', seed: LARGEST_SEED },
   {
     name: 'schedule-years',
@@ -112,6 +143,18 @@ export const SCREENS: Screen[] = [
     ],
   },
   { name: 'simulate-save', path: '/loan/flat/simulate', steps: [enterAmount, clickSave] },
+  {
+    name: 'simulate-saved',
+    path: '/loan/flat/simulate',
+    steps: [
+      enterAmount,
+      clickSave,
+      (page) => getDialog(page).waitFor(),
+      clickSave,
+      (page, strings) => getRow(page, strings.common.delete).scrollIntoViewIfNeeded(),
+      (page) => page.getByRole('status').waitFor({ state: 'hidden' }),
+    ],
+  },
   {
     name: 'simulate-goal',
     path: '/loan/flat/simulate',
@@ -185,6 +228,16 @@ export const SCREENS: Screen[] = [
     ],
   },
   { name: 'lock', path: '/', seed: LOCKED_SEED },
+  {
+    name: 'lock-confirm',
+    path: '/',
+    seed: LOCKED_SEED,
+    steps: [
+      (page) => enterPasscode(page, TEST_PASSCODE),
+      (page, strings) => openTab(page, strings.settings.title),
+      (page, strings) => getRow(page, strings.lock.change).click(),
+    ],
+  },
   {
     name: 'lock-forgot',
     path: '/',
